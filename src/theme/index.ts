@@ -1,0 +1,4 @@
+export * from "./breakpoints";
+export * from "./palette";
+export * from "./scales";
+export * from "./type";
