@@ -1,0 +1,107 @@
+import type { MathNode, Span } from "@/catalog/rich-text";
+import { CLOSING_BRACKET } from "@/catalog/spoken";
+import {
+  barBox,
+  bracketBox,
+  fractionBox,
+  rootBox,
+  rowOf,
+  scriptBox,
+  textBox,
+  type Box,
+  type BoxRow,
+  type BracketShape,
+} from "./boxes";
+import { NO_BREAK_SPACE, WORD_JOINER } from "./runs";
+
+/** The widest formula, in ems, that is kept on one line: what fits a choice on a small phone. */
+const SHORT_FORMULA = 11;
+const SMALLEST_SIZE = 0.62;
+
+function innerRow(nodes: MathNode[], size: number): BoxRow {
+  return rowOf(setNodes(nodes, Math.max(size, SMALLEST_SIZE), NO_BREAK_SPACE));
+}
+
+/** Brackets stand beside their contents rather than holding them, so that a line can wrap inside. */
+function enclose(shape: BracketShape, body: BoxRow, size: number): Box[] {
+  if (body.above > 0.9 * size || body.below > 0.8 * size) {
+    return [bracketBox(shape, false, body), ...body.boxes, bracketBox(shape, true, body)];
+  }
+  // Unicode lets a line break after a vertical bar.
+  const glue = shape === "|" ? WORD_JOINER : "";
+  return [textBox(shape + glue, size), ...body.boxes, textBox(CLOSING_BRACKET[shape] + glue, size)];
+}
+
+/** `space` is what follows a sign: an ordinary space where the formula may wrap. */
+function setNodes(nodes: MathNode[], size: number, space: string): Box[] {
+  const boxes: Box[] = [];
+  nodes.forEach((node, position) => {
+    switch (node.kind) {
+      case "number":
+      case "symbol":
+      case "words":
+        return boxes.push(textBox(node.text.replaceAll(" ", space), size));
+      case "variable":
+        return boxes.push(textBox(node.text, size, "italic"));
+      case "operator":
+      case "relation": {
+        const before = position > 0 ? NO_BREAK_SPACE : "";
+        const after = position < nodes.length - 1 ? space : "";
+        return boxes.push(textBox(before + node.text + after, size));
+      }
+      case "fraction":
+        return boxes.push(fractionBox(innerRow(node.top, size * 0.9), innerRow(node.bottom, size * 0.9)));
+      case "power": {
+        const body = innerRow(node.body, size * 0.72);
+        const baseTop = boxes.at(-1)?.above ?? size / 2;
+        return boxes.push(scriptBox(body, Math.max(baseTop, body.below) - 0.17 * size));
+      }
+      case "subscript":
+        return boxes.push(scriptBox(innerRow(node.body, size * 0.72), -0.3 * size));
+      case "root":
+        return boxes.push(
+          rootBox(innerRow(node.body, size), node.index && innerRow(node.index, SMALLEST_SIZE)),
+        );
+      case "bar":
+        return boxes.push(barBox(innerRow(node.body, size)));
+      case "brackets":
+        // Unicode also lets a line break between ")" and "(".
+        if (nodes[position - 1]?.kind === "brackets" && space === NO_BREAK_SPACE) {
+          boxes.push(textBox(WORD_JOINER, size));
+        }
+        return boxes.push(...enclose(node.open, rowOf(setNodes(node.body, size, space)), size));
+    }
+  });
+  return boxes;
+}
+
+/** Turns a paragraph into boxes. A line may wrap at an ordinary space in a text box, and nowhere else. */
+export function typeset(spans: Span[], fontScale = 1): Box[] {
+  return spans.flatMap((span) => {
+    if (typeof span === "string") return textBox(span, 1);
+    if (span.kind !== "math") return textBox(span.text, 1, span.kind);
+    const whole = innerRow(span.nodes, 1);
+    return whole.width * fontScale <= SHORT_FORMULA ? whole.boxes : setNodes(span.nodes, 1, " ");
+  });
+}
+
+/** Groups boxes into the pieces that wrap as one: a word, or a formula with the punctuation touching it. */
+export function unbreakablePieces(boxes: Box[]): BoxRow[] {
+  const pieces: BoxRow[] = [];
+  let piece: Box[] = [];
+  for (const box of boxes) {
+    if (box.kind !== "text") {
+      piece.push(box);
+      continue;
+    }
+    for (const word of box.text.match(/[^ ]* |[^ ]+/g) ?? []) {
+      // The space stays with its word, as one that layout does not trim and a strike runs through.
+      piece.push(textBox(word.replace(" ", NO_BREAK_SPACE), box.size, box.font));
+      if (word.endsWith(" ")) {
+        pieces.push(rowOf(piece));
+        piece = [];
+      }
+    }
+  }
+  return piece.length > 0 ? [...pieces, rowOf(piece)] : pieces;
+}
