@@ -1,0 +1,33 @@
+import path from "node:path";
+import { SKILL_IDS } from "@/catalog/topics";
+import { orderedChoices } from "./choice-order";
+import { CONTENT_ROOT, readLedger, type Ledger } from "./ledgers";
+import { markdownFiles, readSources } from "./parse/read-sources";
+import { problemAt, reportProblems, type Problem } from "./problem";
+import { duplicateIdProblems } from "./rules/clones";
+import { shapeFaults } from "./rules/shape";
+import type { LessonFile, QuestionFile, Sources } from "./source";
+
+export const shardIdOf = ({ file }: QuestionFile): string => file.replace(/\.md$/, "").split(path.sep).slice(-3).join("-");
+
+const teachingRank = ({ skillId }: LessonFile) => (skillId ? SKILL_IDS.indexOf(skillId) : -1);
+
+/** Reads content with its choices in the order that students see, and its lessons in teaching order. */
+export function loadBank(paths = [CONTENT_ROOT], lock: Ledger = readLedger("lock")): Sources & { problems: Problem[] } {
+  const bank = readSources(markdownFiles(paths));
+  const questions = bank.questionFiles.flatMap((file) => file.questions);
+  for (const question of questions) question.choices = orderedChoices(question, lock[question.id]);
+  bank.lessons.sort((a, b) => teachingRank(a) - teachingRank(b));
+  bank.problems.push(...duplicateIdProblems(questions));
+  return bank;
+}
+
+/** For commands that must not go on with a broken file: prints each cause and exits. */
+export function loadSoundBank(paths?: string[]): Sources {
+  const bank = loadBank(paths);
+  const misshapen = bank.questionFiles
+    .flatMap((file) => file.questions)
+    .flatMap((question) => shapeFaults(question).map((fault) => problemAt(question, "shape", `${question.id}: ${fault}`)));
+  if (!reportProblems([...bank.problems, ...misshapen])) process.exit(1);
+  return bank;
+}

@@ -1,0 +1,3 @@
+declare module "moby" {
+  export function search(term: string): string[];
+}
