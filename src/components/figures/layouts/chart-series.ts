@@ -1,0 +1,63 @@
+import { boxAt, clipCurve, cornersOf, sizeOf, type Box } from "../boxes";
+import { dot, outline, stroke, type Mark } from "../marks";
+import { labelBeside } from "../placement";
+import { SMALL_SIZE, typeset } from "../typeset";
+import type { Vector } from "../vector";
+import { stepsOver } from "./axes";
+
+// The second series differs from the first in pattern as well as color: hatched bars, a dashed line, square points.
+
+export function barMarks(box: Box, series: number): Mark[] {
+  if (series === 0) return [outline(cornersOf(box), { stroke: "accent", fill: "accent", weight: 1.2 })];
+  const { width } = sizeOf(box);
+  const hatching = stepsOver([box.bottom - width, box.top], 6).flatMap((y) =>
+    clipCurve(
+      [
+        [box.left, y],
+        [box.right, y + width],
+      ],
+      box,
+    ),
+  );
+  return [
+    outline(cornersOf(box), { stroke: "second", fill: "secondWash", weight: 1.2 }),
+    ...hatching.map((line) => stroke(line, { stroke: "second", weight: 1.2 })),
+  ];
+}
+
+export function lineMarks(line: Vector[], series: number, points = line): Mark[] {
+  if (series === 0)
+    return [stroke(line, { stroke: "accent", weight: 2.2 }), ...points.map((at) => dot(at, 2.8, "accent"))];
+  return [
+    stroke(line, { stroke: "second", weight: 2, isDashed: true }),
+    ...points.map((at) =>
+      outline(cornersOf(boxAt(at, { width: 8.5, height: 8.5 })), { stroke: "second", fill: "ground" }),
+    ),
+  ];
+}
+
+const LEGEND_GAP = 18;
+
+/** A key to the series in one row, centered on a point. */
+export function legendMarks(kind: "bar" | "line", names: string[], [middle, y]: Vector): Mark[] {
+  const swatch = kind === "bar" ? 13 : 30;
+  const entries = names.map((name) => typeset(name, { words: "regular", size: SMALL_SIZE }));
+  const widthOf = (count: number) =>
+    entries.slice(0, count).reduce((sum, { width }) => sum + swatch + 6 + width + LEGEND_GAP, 0);
+  return entries.flatMap((lettering, series) => {
+    const left = middle - (widthOf(entries.length) - LEGEND_GAP) / 2 + widthOf(series);
+    const center: Vector = [left + swatch / 2, y];
+    const sample =
+      kind === "bar"
+        ? barMarks(boxAt(center, { width: swatch, height: swatch }), series)
+        : lineMarks(
+            [
+              [left, y],
+              [left + swatch, y],
+            ],
+            series,
+            [center],
+          );
+    return [...sample, labelBeside(lettering, [left + swatch, y], 0, 6)];
+  });
+}

@@ -1,0 +1,42 @@
+import type { SolidFigure } from "@/catalog/figure";
+import { boxAround, sizeOf } from "../boxes";
+import { dot, filled, label, outline, stroke, THIN, type Mark } from "../marks";
+import { alongside, cleanest, clearestSpot, pointedAt, scalesFor } from "../placement";
+import { typeset } from "../typeset";
+import { between, heading, polar, times, type Vector } from "../vector";
+import { rightAngleMark } from "./plane-shapes";
+import { sketchOf } from "./solid-sketches";
+
+const LARGEST_CUBE = 42;
+
+/** A length's label: beside its line, or on a pointer where the solid leaves no room. */
+function lengthMarks(text: string, from: Vector, to: Vector, marks: Mark[]): Mark[] {
+  const lettering = typeset(text);
+  const spot = clearestSpot(
+    lettering,
+    [5, 2.5].flatMap((gap) => alongside(from, to, lettering, gap)),
+    marks,
+    [3, 1.5],
+  );
+  if (spot) return [label(lettering, spot)];
+  return pointedAt(lettering, between(from, to, 0.4), heading(from, to), marks);
+}
+
+export function layOutSolid(figure: SolidFigure): Mark[] {
+  const { faces, dashed = [], solid = [], dots = [], foot, labels = [] } = sketchOf(figure);
+  const scales = scalesFor(sizeOf(boxAround(faces.flatMap(([, points]) => points))));
+  return cleanest(scales, (fitted) => {
+    const scale = figure.shape === "cubes" ? Math.min(fitted, LARGEST_CUBE) : fitted;
+    const at = (point: Vector) => times(point, scale);
+    const marks: Mark[] = [
+      ...faces.flatMap(([paint, points]) => [...filled(points.map(at), paint), outline(points.map(at))]),
+      ...dashed.map((points) => stroke(points.map(at), { ...THIN, stroke: "soft", isDashed: true })),
+      ...solid.map((points) => stroke(points.map(at), THIN)),
+      ...dots.map((point) => dot(at(point), 1.6)),
+      ...(foot ? [rightAngleMark(at(foot), 0, 90, 8), stroke([at(foot), polar(at(foot), 12, 0)], THIN)] : []),
+    ];
+    for (const [text, from, to] of labels)
+      if (text) marks.push(...lengthMarks(text, at(from), at(to), marks));
+    return marks;
+  });
+}
