@@ -7,8 +7,8 @@ import type { Vector } from "./vector";
 const colorsOf = ({ tones, ...palette }: Palette): Record<Paint, string> => ({
   ink: palette.ink,
   soft: palette.inkSoft,
-  grid: palette.lineEdge,
-  faintGrid: palette.line,
+  grid: palette.inkFaint,
+  faintGrid: palette.inkFaint,
   ground: palette.panel,
   neutral: palette.well,
   tint: tones.brand.fill,
@@ -19,7 +19,14 @@ const colorsOf = ({ tones, ...palette }: Palette): Record<Paint, string> => ({
   secondWash: tones.reading.wash,
 });
 
-const OPACITY: Partial<Record<Paint, number>> = { tint: 0.1, shade: 0.27, deepShade: 0.42 };
+/** Grid lines are see-through so that they show equally on shading and off it. */
+const OPACITY: Partial<Record<Paint, number>> = {
+  grid: 0.42,
+  faintGrid: 0.2,
+  tint: 0.1,
+  shade: 0.27,
+  deepShade: 0.42,
+};
 
 // SVG's y-axis points down, so every y changes sign here.
 const pathData = (points: readonly Vector[]) =>
@@ -35,6 +42,7 @@ export function MarkView({ mark }: { mark: Mark }) {
           fill={mark.fill ? colors[mark.fill] : "none"}
           fillOpacity={mark.fill && OPACITY[mark.fill]}
           stroke={mark.stroke ? colors[mark.stroke] : "none"}
+          strokeOpacity={mark.stroke && OPACITY[mark.stroke]}
           strokeWidth={mark.weight}
           strokeDasharray={mark.isDashed ? [4, 4.5] : undefined}
           strokeLinecap="round"

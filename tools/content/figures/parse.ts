@@ -33,6 +33,15 @@ function checkPointNames(figure: PlaneFigure) {
   demand(figure.kind === "grid" || draw.every(({ type }) => type !== "parabola"), "draw: a parabola needs kind: grid");
 }
 
+const MOST_STEPS = 60;
+
+function checkStepCount(figure: Figure) {
+  if (!("step" in figure)) return;
+  for (const [low, high] of "range" in figure ? [figure.range] : [figure.x, figure.y]) {
+    demand((high - low) / figure.step <= MOST_STEPS, `step: an axis has room for at most ${MOST_STEPS} steps`);
+  }
+}
+
 /** The rules that span several fields. */
 function checkReferences(figure: Figure) {
   switch (figure.kind) {
@@ -66,5 +75,6 @@ export function parseFigure(source: string): Figure {
   const result = figureSchema.safeParse(expandShorthand(typed));
   if (!result.success) throw new Error(result.error.issues.map(explain).join("; "));
   checkReferences(result.data);
+checkStepCount(result.data);
   return result.data;
 }

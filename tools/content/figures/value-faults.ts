@@ -1,54 +1,9 @@
-import type { ChartFigure, Figure, GridFigure, Measure, NumberLineFigure, PieFigure, PlaneFigure } from "@/catalog/figure";
-import { angleOf, endsOf, isPrinted } from "@/components/figures/named-points";
-import { distance } from "@/components/figures/vector";
-import { labelUnit, labelValue, numberIn } from "./numbers";
+import type { ChartFigure, Figure, GridFigure, Measure, NumberLineFigure, PieFigure } from "@/catalog/figure";
+import { isMultiple, isWithin } from "@/components/figures/layouts/axes";
+import { isPrinted } from "@/components/figures/named-points";
+import { labelValue, numberIn } from "./numbers";
+import { planeScaleFaults, proportionFaults, rounded } from "./scale-faults";
 import { figureValues, solidMeasures } from "./values";
-
-const LENGTH_TOLERANCE = 0.02;
-const DEGREE_TOLERANCE = 1;
-
-/** Lets one figure mix units, such as 2 ft beside 18 in. */
-const CENTIMETERS: Record<string, number> = { mm: 0.1, cm: 1, m: 100, km: 1e5, in: 2.54, "in.": 2.54, ft: 30.48, yd: 91.44 };
-
-const rounded = (value: number) => Number(value.toFixed(2));
-const isMultiple = (value: number, step: number) => Math.abs(value / step - Math.round(value / step)) < 1e-6;
-const isWithin = (value: number, [low, high]: [number, number]) => value > low - 1e-9 && value < high + 1e-9;
-const differs = (a: number, b: number) => Math.abs(a / b - 1) > LENGTH_TOLERANCE;
-
-/** Numeric labels must be in the same proportion as the sizes drawn. The first sets the scale. */
-function proportionFaults(measures: [name: string, measure: Measure | undefined][]): string[] {
-  const numeric = measures.flatMap(([name, { value, label = "" } = { value: 0 }]) => {
-    const stated = labelValue(label);
-    return stated === undefined ? [] : [{ name, value, label, stated, unit: CENTIMETERS[labelUnit(label)] }];
-  });
-  const [first, ...others] = numeric;
-  if (!first) return [];
-  return others.flatMap(({ name, value, label, stated, unit }) => {
-    const drawn = (value / first.value) * first.stated * (unit && first.unit ? first.unit / unit : 1);
-    if (!differs(drawn, stated)) return [];
-    return `${name} is labeled "${label}" but is drawn as ${rounded(drawn)}, given that ${first.name} is "${first.label}"`;
-  });
-}
-
-function planeScaleFaults({ points, sides = {}, angles = {}, right = [], equal = [], reflex }: PlaneFigure) {
-  const length = (names: string) => distance(...endsOf(points, names));
-  const angleFault = (names: string, stated: number | undefined, isReflex = false) => {
-    const { sweep } = angleOf(points, names, isReflex);
-    if (stated === undefined || Math.abs(sweep - stated) <= DEGREE_TOLERANCE) return [];
-    return `angle ${names} is marked as ${stated}° but is drawn as ${rounded(sweep)}°`;
-  };
-  return [
-    ...proportionFaults(Object.entries(sides).map(([names, label]) => [names, { value: length(names), label }])),
-    // Without a degree sign, a number only names the angle.
-    ...Object.entries(angles)
-      .filter(([, label]) => label.endsWith("°"))
-      .flatMap(([names, label]) => angleFault(names, labelValue(label), reflex?.includes(names))),
-    ...right.flatMap((names) => angleFault(names, 90)),
-    ...equal
-      .filter((group) => differs(Math.max(...group.map(length)), Math.min(...group.map(length))))
-      .map((group) => `${group.join(" and ")} are marked equal but are drawn with different lengths`),
-  ];
-}
 
 function gridFaults({ points, x, y, step, labels = {}, dots = [] }: GridFigure) {
   return Object.entries(points).flatMap(([name, point]) => {
@@ -90,6 +45,13 @@ function unreadableValues({ values, range, step, showValues }: ChartFigure) {
     .map((value) => `${value} cannot be read exactly from an axis in steps of ${step}; change step or set showValues: true`);
 }
 
+const hiddenStacks = (stacks: number[][]) =>
+  stacks.flatMap((row, index) =>
+    row.flatMap((count, column) =>
+      (stacks[index + 1]?.[column] ?? 0) > count ? `stack ${column + 1} of row ${index + 1} is hidden behind a taller one` : [],
+    ),
+  );
+
 const WHOLES = { "%": 100, "°": 360 };
 
 function pieFaults({ categories, values = [], toScale }: PieFigure) {
@@ -118,11 +80,12 @@ export function valueFaults(figure: Figure): string[] {
           isWithin(0, figure[axis]) ? stepFaults(axis, figure[axis], figure.step, 0) : `${axis} must include 0`,
         ),
         ...gridFaults(figure),
-        ...planeScaleFaults(figure),
+        ...(isToScale ? planeScaleFaults(figure) : []),
       ];
     case "geometry":
       return isToScale ? planeScaleFaults(figure) : [];
     case "solid":
+if (figure.shape === "cubes") return hiddenStacks(figure.stacks);
       return isToScale ? proportionFaults(Object.entries(solidMeasures(figure))) : [];
     case "venn":
       return [];

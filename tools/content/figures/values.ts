@@ -1,4 +1,5 @@
 import type { Figure, Measure, PlaneFigure, SolidFigure } from "@/catalog/figure";
+import { radiusOf } from "@/components/figures/layouts/round-solids";
 import { labelValue } from "./numbers";
 
 /** A solid's lengths by field, in the order of its values. A slant's size follows from the others. */
@@ -11,7 +12,7 @@ export function solidMeasures(solid: SolidFigure): Record<string, Measure | unde
       return { radius: solid.radius, diameter: solid.diameter, height: solid.height };
     case "cone": {
       const { radius, diameter, height, slant } = solid;
-      const run = radius?.value ?? (diameter?.value ?? 0) / 2;
+      const run = radiusOf(solid);
       return { radius, diameter, height, slant: { value: Math.hypot(run, height.value), label: slant } };
     }
     case "prism": {

@@ -7,6 +7,9 @@ import { distance, type Vector } from "../vector";
 export const isMultiple = (value: number, step: number) =>
   Math.abs(value / step - Math.round(value / step)) < 1e-6;
 
+export const isWithin = (value: number, [low, high]: [number, number]) =>
+  value > low - 1e-9 && value < high + 1e-9;
+
 export const stepsOver = ([low, high]: readonly [number, number], step: number) =>
   Array.from({ length: Math.floor((high - low) / step + 1e-6) + 1 }, (_, index) => low + index * step);
 
@@ -32,16 +35,22 @@ export function numberedSteps(range: [number, number], step: number, spacing: nu
   return range;
 }
 
-/** A grid line that breaks around the labels in its way. */
+const SIDE_GAP = 5;
+const SHORTEST_PIECE = 7;
+
+/** A grid line that breaks around labels, leaving no stub that could be read as a minus sign. */
 export function gridLine(from: Vector, to: Vector, marks: Mark[], paint: Paint = "grid"): Mark[] {
+  const [lead, shortest] = from[1] === to[1] ? [SIDE_GAP, SHORTEST_PIECE] : [0, 0];
   const gaps = labelsIn(marks)
-    .map(({ box }) => clip([from, to], grown(box, 1.5)))
+    .map(({ box }) =>
+      clip([from, to], grown({ ...box, left: box.left - lead, right: box.right + lead / 2 }, 1.5)),
+    )
     .filter((gap) => gap !== undefined)
     .sort((a, b) => distance(from, a[0]) - distance(from, b[0]));
   const pieces: Mark[] = [];
   let start = from;
   for (const [enter, leave] of [...gaps, [to, to] as const]) {
-    if (distance(from, enter) > distance(from, start))
+    if (distance(from, enter) > distance(from, start) + shortest)
       pieces.push(stroke([start, enter], { stroke: paint, weight: 1 }));
     if (distance(from, leave) > distance(from, start)) start = leave;
   }

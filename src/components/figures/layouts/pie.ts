@@ -38,7 +38,7 @@ function slicesOf({ categories, values }: PieFigure) {
 
 /** Slices are told apart by their labels. They share one hue, since a slice may itself be named for a color. */
 function paintOf(index: number, { categories, spinner }: PieFigure): Paint {
-  if (spinner) return index % 2 === 1 && categories.length % 2 === 0 ? "ground" : "neutral";
+  if (spinner) return "neutral";
   const meetsFirst = index === categories.length - 1 && index % 3 === 0;
   if (meetsFirst || index % 3 === 1) return "tint";
   return index % 3 === 0 ? "deepShade" : "shade";

@@ -1,4 +1,4 @@
-import { boxAround, centerOf, distanceToSegment, segmentsOf, type Size } from "../boxes";
+import { boxAround, centerOf, distanceToSegment, segmentsOf, sizeOf, type Size } from "../boxes";
 import type { Mark } from "../marks";
 import { isPrinted, locate } from "../named-points";
 import { beside, placed } from "../placement";
@@ -17,11 +17,13 @@ const PROBE = 14;
 function around(point: Vector, size: Size, middle: Vector, marks: Mark[]): Vector[] {
   const nearby = marks
     .flatMap((mark) => (mark.kind === "path" ? segmentsOf(mark.points, mark.isClosed) : []))
-    .filter((segment) => distanceToSegment(point, segment) < PROBE * 2);
+    .filter((segment) => distanceToSegment(point, segment) < PROBE * 4);
+  const roomAt = (reach: number, direction: number) =>
+    Math.min(reach, ...nearby.map((segment) => distanceToSegment(polar(point, reach, direction), segment)));
   const ranked = DIRECTIONS.map((direction) => {
     const probe = polar(point, PROBE, direction);
-    const room = Math.min(PROBE, ...nearby.map((segment) => distanceToSegment(probe, segment)));
-    return { direction, merit: room + distance(probe, middle) / 10 + probe[1] / 1000 };
+    const room = roomAt(PROBE, direction) + roomAt(PROBE * 2, direction) / 4;
+    return { direction, merit: room + distance(probe, middle) / 8 + probe[1] / 1000 };
   }).sort((a, b) => b.merit - a.merit);
   return [6.5, 10].flatMap((gap) => ranked.map(({ direction }) => beside(point, direction, size, gap)));
 }
@@ -40,6 +42,7 @@ export function withPlaneLabels(scene: Scene, linework: Mark[]): Mark[] {
   const { figure, points, frame } = scene;
   const marks = [...linework];
   const sides = Object.entries(figure.sides ?? {});
+  const isLevel = sizeOf(boxAround(Object.values(points))).height < 1;
   const middle = centerOf(
     boxAround([...Object.values(points), ...(frame && figure.draw.length === 0 ? [[0, 0] as const] : [])]),
   );
@@ -57,7 +60,8 @@ export function withPlaneLabels(scene: Scene, linework: Mark[]): Mark[] {
     const text = figure.labels?.[name] ?? (isPrinted(name) ? name : undefined);
     if (!text) continue;
     const lettering = typeset(text);
-    marks.push(placed(lettering, around(point, lettering, middle, marks), marks));
+    const above = isLevel ? [beside(point, 90, lettering, 8)] : [];
+    marks.push(placed(lettering, [...above, ...around(point, lettering, middle, marks)], marks));
   }
   for (const shape of figure.draw) {
     if (!("name" in shape) || !shape.name) continue;

@@ -1,10 +1,10 @@
 import type { GeometryFigure, GridFigure } from "@/catalog/figure";
 import { boxAround, sizeOf, type Box } from "../boxes";
-import { arrowhead, stroke, type Mark } from "../marks";
-import { cleanest, isClear, labelBeside, scalesFor } from "../placement";
+import { arrowhead, label, stroke, type Mark } from "../marks";
+import { beside, cleanest, clearestSpot, labelBeside, scalesFor } from "../placement";
 import { typeset } from "../typeset";
 import { heading, type Vector } from "../vector";
-import { gridLine, numberedSteps, numeral, stepsOver } from "./axes";
+import { gridLine, isWithin, numberedSteps, numeral, stepsOver } from "./axes";
 import { withPlaneLabels } from "./plane-labels";
 import { sceneOf, traceOf } from "./plane-scene";
 import { lineworkOf, shadingOf } from "./plane-shapes";
@@ -54,6 +54,29 @@ const axis = (name: string, from: Vector, tip: Vector): Mark[] => [
   labelBeside(typeset(name), tip, heading(from, tip)),
 ];
 
+/** A number in the figure's way shifts a little along its axis, or is left out: its neighbors give the scale. */
+function withAxisNumbers({ x, y, step }: GridFigure, scale: number, others: Mark[]): Mark[] {
+  const marks = [...others];
+  const add = (value: number, points: Vector[], side: number, gap = 4, clearance = 0.5) => {
+    const lettering = numeral(value);
+    const spots = points.map((point) => beside(point, side, lettering, gap));
+    const spot = clearestSpot(lettering, spots, marks, [clearance]);
+    if (spot) marks.push(label(lettering, spot, "soft"));
+  };
+  // Both axes count by the same amount. Where both are negative, their first numbers share a corner.
+  const room = step * scale * (x[0] < 0 && y[0] < 0 ? 0.9 : 1);
+  for (const value of numberedSteps([Math.min(x[0], y[0]), Math.max(x[1], y[1])], step, room)) {
+    if (Math.abs(value) < 1e-9) continue;
+    const places = [0, 3, -3].map((shift) => value * scale + shift);
+    const onX = places.map((place): Vector => [place, 0]);
+    const onY = places.map((place): Vector => [0, place]);
+    if (isWithin(value, x)) add(value, onX, 270);
+    if (isWithin(value, y)) add(value, onY, 180);
+  }
+  add(0, [[0, 0]], 225, 7, 3.5);
+  return marks;
+}
+
 export function layOutGrid(figure: GridFigure): Mark[] {
   const { x, y, step } = figure;
   const extent = { left: x[0], right: x[1], bottom: y[0], top: y[1] };
@@ -71,18 +94,7 @@ export function layOutGrid(figure: GridFigure): Mark[] {
       ...axis("y", [0, frame.bottom], [0, frame.top + 11]),
       ...lineworkOf(scene),
     ];
-    // Both axes count by the same amount.
-    const values = numberedSteps([Math.min(x[0], y[0]), Math.max(x[1], y[1])], step, step * scale);
-    const on = ([low, high]: [number, number]) =>
-      values.filter((value) => Math.abs(value) > 1e-9 && value >= low && value <= high);
-    const numbers = [
-      labelBeside(numeral(0), [0, 0], 225, 5.5, "soft"),
-      ...on(x).map((value) => labelBeside(numeral(value), [value * scale, 0], 270, 3.5, "soft")),
-      ...on(y).map((value) => labelBeside(numeral(value), [0, value * scale], 180, 4, "soft")),
-    ];
-    // A number in the way of the figure is left out; its neighbors still give the scale.
-    const withNumbers = (marks: Mark[]) =>
-      numbers.reduce((kept, number) => (isClear(number.box, kept, 0.5) ? [...kept, number] : kept), marks);
+    const withNumbers = (marks: Mark[]) => withAxisNumbers(figure, scale, marks);
     const marks = numbersFirst
       ? withPlaneLabels(scene, withNumbers(linework))
       : withNumbers(withPlaneLabels(scene, linework));

@@ -4,10 +4,29 @@ import { dot, filled, label, outline, stroke, THIN, type Mark } from "../marks";
 import { alongside, cleanest, clearestSpot, pointedAt, scalesFor } from "../placement";
 import { typeset } from "../typeset";
 import { between, heading, polar, times, type Vector } from "../vector";
+import { box, cubes, prism, pyramid } from "./flat-solids";
 import { rightAngleMark } from "./plane-shapes";
-import { sketchOf } from "./solid-sketches";
+import { cone, cylinder } from "./round-solids";
+import type { Sketch } from "./sketch";
 
 const LARGEST_CUBE = 42;
+
+function sketchOf(solid: SolidFigure): Sketch {
+  switch (solid.shape) {
+    case "box":
+      return box(solid);
+    case "pyramid":
+      return pyramid(solid);
+    case "prism":
+      return prism(solid);
+    case "cylinder":
+      return cylinder(solid);
+    case "cone":
+      return cone(solid);
+    case "cubes":
+      return cubes(solid);
+  }
+}
 
 /** A length's label: beside its line, or on a pointer where the solid leaves no room. */
 function lengthMarks(text: string, from: Vector, to: Vector, marks: Mark[]): Mark[] {
@@ -23,15 +42,15 @@ function lengthMarks(text: string, from: Vector, to: Vector, marks: Mark[]): Mar
 }
 
 export function layOutSolid(figure: SolidFigure): Mark[] {
-  const { faces, dashed = [], solid = [], dots = [], foot, labels = [] } = sketchOf(figure);
+  const { faces, hidden = [], guides = [], dots = [], foot, labels = [] } = sketchOf(figure);
   const scales = scalesFor(sizeOf(boxAround(faces.flatMap(([, points]) => points))));
   return cleanest(scales, (fitted) => {
     const scale = figure.shape === "cubes" ? Math.min(fitted, LARGEST_CUBE) : fitted;
     const at = (point: Vector) => times(point, scale);
     const marks: Mark[] = [
       ...faces.flatMap(([paint, points]) => [...filled(points.map(at), paint), outline(points.map(at))]),
-      ...dashed.map((points) => stroke(points.map(at), { ...THIN, stroke: "soft", isDashed: true })),
-      ...solid.map((points) => stroke(points.map(at), THIN)),
+      ...hidden.map((points) => stroke(points.map(at), { ...THIN, stroke: "soft", isDashed: true })),
+      ...guides.map((points) => stroke(points.map(at), { stroke: "accent", isDashed: true })),
       ...dots.map((point) => dot(at(point), 1.6)),
       ...(foot ? [rightAngleMark(at(foot), 0, 90, 8), stroke([at(foot), polar(at(foot), 12, 0)], THIN)] : []),
     ];
