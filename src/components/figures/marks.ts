@@ -90,6 +90,11 @@ export const label = (lettering: Lettering, center: Vector, paint: Paint = "ink"
 export const tick = (at: Vector, degrees: number, reach: number, style: PathStyle = THIN) =>
   stroke([polar(at, -reach, degrees), polar(at, reach, degrees)], style);
 
+export function dimensionLine(from: Vector, to: Vector): PathMark[] {
+  const style = { ...THIN, stroke: "soft" } as const;
+  return [stroke([from, to], style), ...[from, to].map((end) => tick(end, heading(from, to) + 90, 4, style))];
+}
+
 export function arrowhead(from: Vector, tip: Vector, paint: Paint = "ink", length = 7.5): PathMark {
   const back = heading(tip, from);
   const points = [

@@ -39,6 +39,12 @@ test("a length that spans another point gets a dimension line from end to end", 
   expect(right).toBeCloseTo(spotOf(marks, "C")[0]);
 });
 
+test("a diameter's label stays by the center, so that it is not read as a radius", () => {
+  const points = "points: { O: [0, 0], A: [-5, 0], B: [5, 0], C: [O, 5, 60] }";
+  const marks = marksOf(figureSource("geometry", points, "draw: [circle O 5, ABC]", "sides: { AB: 10 }"));
+  expect(spotOf(marks, "10")[0]).toBeCloseTo(0);
+});
+
 test("an open dot sits over its number", () => {
   const marks = marksOf(figureSources.inequality);
   expect(dotsIn(marks)).toMatchObject([{ isOpen: true, at: [expect.closeTo(spotOf(marks, "−2")[0]), 0] }]);

@@ -1,6 +1,6 @@
-import { boxAt, clipCurve, cornersOf, sizeOf, type Box } from "../boxes";
+import { boxAt, clipCurve, cornersOf, sizeOf, type Box, type Size } from "../boxes";
 import { dot, outline, stroke, type Mark } from "../marks";
-import { labelBeside } from "../placement";
+import { beside, labelBeside } from "../placement";
 import { SMALL_SIZE, typeset } from "../typeset";
 import type { Vector } from "../vector";
 import { stepsOver } from "./axes";
@@ -34,6 +34,15 @@ export function lineMarks(line: Vector[], series: number, points = line): Mark[]
       outline(cornersOf(boxAt(at, { width: 8.5, height: 8.5 })), { stroke: "second", fill: "ground" }),
     ),
   ];
+}
+
+/** Spots for a printed value: past the end of its bar, or around its point on a line. */
+export function valueSpots(kind: "bar" | "line", [x, y]: Vector, size: Size, isBelow: boolean): Vector[] {
+  const side = isBelow ? 270 : 90;
+  if (kind === "bar") return [0, -3, 3, -6, 6].map((shift) => beside([x + shift, y], side, size, 4));
+  return [8, 11].flatMap((gap) =>
+    [0, 40, -40, 180, 220, 140].map((swing) => beside([x, y], side + swing, size, gap)),
+  );
 }
 
 const LEGEND_GAP = 18;

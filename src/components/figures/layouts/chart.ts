@@ -1,11 +1,11 @@
 import type { ChartFigure } from "@/catalog/figure";
 import { boxAround, boxAt, sizeOf } from "../boxes";
 import { boundsOf, CANVAS, stroke, tick, type Mark } from "../marks";
-import { beside, cleanest, labelBeside, placed } from "../placement";
+import { cleanest, labelBeside, placed } from "../placement";
 import { SMALL_SIZE, typeset } from "../typeset";
 import type { Vector } from "../vector";
 import { gridLine, isMultiple, numeral, stepsOver, titleAbove } from "./axes";
-import { barMarks, legendMarks, lineMarks } from "./chart-series";
+import { barMarks, legendMarks, lineMarks, valueSpots } from "./chart-series";
 
 const TALLEST_PLOT = 170;
 const AXIS = { stroke: "soft", weight: 1.3 } as const;
@@ -92,16 +92,8 @@ function drawChart(figure: ChartFigure, height: number, isStaggered: boolean): M
   (showValues ? values : []).forEach((list, row) =>
     list.forEach((value, index) => {
       const lettering = numeral(value);
-      const isLower = kind === "bar" ? value < 0 : value < (values[1 - row]?.[index] ?? value);
-      const sides = (kind === "bar" ? [90] : [90, 130, 50, 270, 310, 230]).map((side) =>
-        isLower ? -side : side,
-      );
-      const spots = [4, 7].flatMap((gap) =>
-        sides.map((side) =>
-          beside(pointOf(value, index, row), side, lettering, kind === "bar" ? gap : gap + 4),
-        ),
-      );
-      marks.push(placed(lettering, spots, marks));
+      const isBelow = kind === "bar" ? value < 0 : value < (values[1 - row]?.[index] ?? value);
+      marks.push(placed(lettering, valueSpots(kind, pointOf(value, index, row), lettering, isBelow), marks));
     }),
   );
 

@@ -14,6 +14,8 @@ export interface Sketch {
   foot?: Vector;
   /** Each label prefers the right-hand side of its edge. */
   labels?: [text: string | undefined, from: Vector, to: Vector][];
+  /** A width marked by a dimension line under the solid. */
+  span?: [text: string, from: Vector, to: Vector];
 }
 
 export type Solid<Name> = SolidFigure & { shape: Name };

@@ -1,6 +1,6 @@
 import type { SolidFigure } from "@/catalog/figure";
 import { boxAround, sizeOf } from "../boxes";
-import { dot, filled, label, outline, stroke, THIN, type Mark } from "../marks";
+import { dimensionLine, dot, filled, label, outline, stroke, THIN, type Mark } from "../marks";
 import { alongside, cleanest, clearestSpot, pointedAt, scalesFor } from "../placement";
 import { typeset } from "../typeset";
 import { between, heading, polar, times, type Vector } from "../vector";
@@ -42,7 +42,7 @@ function lengthMarks(text: string, from: Vector, to: Vector, marks: Mark[]): Mar
 }
 
 export function layOutSolid(figure: SolidFigure): Mark[] {
-  const { faces, hidden = [], guides = [], dots = [], foot, labels = [] } = sketchOf(figure);
+  const { faces, hidden = [], guides = [], dots = [], foot, labels = [], span } = sketchOf(figure);
   const scales = scalesFor(sizeOf(boxAround(faces.flatMap(([, points]) => points))));
   return cleanest(scales, (fitted) => {
     const scale = figure.shape === "cubes" ? Math.min(fitted, LARGEST_CUBE) : fitted;
@@ -56,6 +56,10 @@ export function layOutSolid(figure: SolidFigure): Mark[] {
     ];
     for (const [text, from, to] of labels)
       if (text) marks.push(...lengthMarks(text, at(from), at(to), marks));
+    if (span) {
+      const [from, to] = [polar(at(span[1]), 9, 270), polar(at(span[2]), 9, 270)];
+      marks.push(...dimensionLine(from, to), ...lengthMarks(span[0], from, to, marks));
+    }
     return marks;
   });
 }
