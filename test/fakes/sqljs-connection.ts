@@ -1,0 +1,44 @@
+import initSqlJs from "sql.js";
+import type { SqlConnection } from "@/storage/sql-connection";
+
+export interface SqlJsConnection extends SqlConnection {
+  /** The database as a kill would leave it: a transaction that is under way is rolled back. */
+  export(): Uint8Array;
+  /** Statements for which this returns true fail without running, as on a full disk. */
+  failWhen: ((statement: string) => boolean) | null;
+  /** Frees the database's memory, which garbage collection does not. */
+  close(): void;
+}
+
+/** Real SQLite in memory: empty, or opened from exported bytes. */
+export async function connectToSqlJs(bytes?: Uint8Array): Promise<SqlJsConnection> {
+  const { Database } = await initSqlJs();
+  // sql.js writes into the array that it is given.
+  const sqlite = new Database(bytes && Uint8Array.from(bytes));
+
+  function admit(statement: string) {
+    if (connection.failWhen?.(statement)) throw new Error("database or disk is full");
+  }
+
+  const connection: SqlJsConnection = {
+    failWhen: null,
+    export: () => sqlite.export(),
+    close: () => sqlite.close(),
+    async execute(statements) {
+      admit(statements);
+      sqlite.run(statements);
+    },
+    async query(source, params) {
+      admit(source);
+      const statement = sqlite.prepare(source, params);
+      try {
+        const rows: unknown[][] = [];
+        while (statement.step()) rows.push(statement.get());
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+  return connection;
+}
