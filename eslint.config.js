@@ -38,6 +38,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // `import()` would fetch in a browser; these files defer evaluation of code that is already bundled.
+  { files: ["**/lazy-*.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   {
     // A browser would hide these faults; Hermes has none of them.

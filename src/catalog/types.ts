@@ -5,6 +5,7 @@ import type { SkillId, TopicId } from "./topics";
 /** What scoring and planning need of a question, known without loading its text. */
 export interface QuestionFacts {
   id: string;
+  shardId: string;
   level: ExamLevel;
   section: SectionKind;
   topicId: TopicId;

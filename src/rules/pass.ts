@@ -1,5 +1,6 @@
+import { DAY_MS } from "./calendar";
+
 export const PASS_DAYS = 365;
-const DAY_MS = 86_400_000;
 
 export const passExpiry = (purchasedAt: number): number => purchasedAt + PASS_DAYS * DAY_MS;
 

@@ -35,3 +35,6 @@ export const typeScale = {
 } as const;
 
 export type TypeRole = keyof typeof typeScale;
+
+/** Large type grows less with the system's text size, so that titles still fit a phone. */
+export const largestFontScale = (role: TypeRole): number => (typeScale[role].fontSize >= 24 ? 1.3 : 2);

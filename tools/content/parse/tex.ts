@@ -93,6 +93,8 @@ const endsOperand = (node: MathNode | undefined): boolean =>
 
 function append(row: MathNode[], node: MathNode) {
   const last = row.at(-1);
+  // TeX spaces a list by rule; here the space is a node, and a long list wraps at it.
+  if (last?.kind === "symbol" && last.text === "," && node.kind !== "words") row.push({ kind: "words", text: " " });
   if (node.kind === "number" && last?.kind === "number") row[row.length - 1] = { ...last, text: last.text + node.text };
   else if (node.kind === "operator" && !endsOperand(last)) row.push({ kind: "symbol", text: node.text });
   else row.push(node);

@@ -1,9 +1,10 @@
-import { openSync, type Font } from "fontkit";
+import { readFileSync } from "node:fs";
+import { create, type Font } from "fontkit";
 import { SYMBOL_GLYPHS, type RichText, type Span } from "@/catalog/rich-text";
 import { figureFaults, figureTexts } from "../figures";
 import { isMath, linesOf, plainSpans } from "../plain-text";
 
-const nunito = openSync(require.resolve("@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf")) as Font;
+const nunito = create(readFileSync(require.resolve("@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf"))) as Font;
 
 const isDrawable = (glyph: string) => SYMBOL_GLYPHS.includes(glyph) || nunito.hasGlyphForCodePoint(glyph.codePointAt(0) ?? 0);
 

@@ -1,0 +1,67 @@
+import type { ExamLevel, FormKind } from "@/rules/exam";
+import { unpackShard } from "./shard-packing";
+import { sectionOfSkill, SKILLS } from "./topics";
+import type { ContentBundle, LessonText, Question, QuestionFacts, QuestionShard, TestForm } from "./types";
+
+/** Enough for the sections of a test, while memory stays flat however much of the bank is opened. */
+const SHARDS_KEPT = 24;
+
+export const questionIdsOf = ({ sections }: { sections: readonly { questionIds: string[] }[] }): string[] =>
+  sections.flatMap((section) => section.questionIds);
+
+export function createCatalog({ index, shards }: ContentBundle) {
+  const facts = new Map<string, QuestionFacts>();
+  for (const { id: shardId, level, hasPassage, questions } of index.shards) {
+    for (const [id, skillId, difficulty, correctIndex] of questions) {
+      const { topicId } = SKILLS[skillId];
+      const passageId = hasPassage ? shardId : null;
+      facts.set(id, {
+        id,
+        shardId,
+        level,
+        section: sectionOfSkill(skillId),
+        topicId,
+        skillId,
+        passageId,
+        difficulty,
+        correctIndex,
+      });
+    }
+  }
+  const forms = new Map(index.forms.map((form) => [form.id, form]));
+  const lessons = new Map(index.lessons.map((lesson) => [lesson.id, lesson]));
+  const opened = new Map<string, unknown>();
+
+  function open(shardId: string): unknown {
+    const packed = shards[shardId];
+    if (!packed) throw new Error(`This version of the app has no content named ${shardId}.`);
+    const shard = opened.get(shardId) ?? unpackShard(packed());
+    opened.delete(shardId);
+    opened.set(shardId, shard);
+    const [oldest = shardId] = opened.keys();
+    if (opened.size > SHARDS_KEPT) opened.delete(oldest);
+    return shard;
+  }
+
+  return {
+    keysVersion: index.keysVersion,
+    /** Undefined for a question that only a newer version of the app has. */
+    facts: (id: string) => facts.get(id),
+    question(id: string): Question | undefined {
+      const known = facts.get(id);
+      const text = known && (open(known.shardId) as QuestionShard).questions[id];
+      return text && { ...known, ...text };
+    },
+    passage: (id: string) => (open(id) as QuestionShard).passage,
+    form: (id: string) => forms.get(id),
+    forms: (level: ExamLevel, kind?: FormKind): TestForm[] =>
+      index.forms.filter((form) => form.level === level && (!kind || form.kind === kind)),
+    lesson: (id: string) => lessons.get(id),
+    lessons: (level: ExamLevel) => index.lessons.filter((lesson) => lesson.levels.includes(level)),
+    lessonText: (id: string) => open(id) as LessonText,
+    passageCount: (level: ExamLevel) =>
+      index.shards.filter((shard) => shard.level === level && shard.hasPassage).length,
+  };
+}
+
+export type Catalog = ReturnType<typeof createCatalog>;

@@ -1,0 +1,42 @@
+export interface Accuracy {
+  right: number;
+  answered: number;
+}
+
+export type Band = "start" | "build" | "good";
+
+export const BAND_NAMES: Record<Band, string> = {
+  start: "Start here",
+  build: "Keep building",
+  good: "Good start",
+};
+
+const ANSWERS_TO_RANK = 3;
+const MOST_RANKED = 3;
+
+export const shareRight = ({ right, answered }: Accuracy): number => (answered > 0 ? right / answered : 0);
+
+export const combined = (parts: readonly Accuracy[]): Accuracy =>
+  parts.reduce((sum, part) => ({ right: sum.right + part.right, answered: sum.answered + part.answered }), {
+    right: 0,
+    answered: 0,
+  });
+
+export function bandOf(accuracy: Accuracy): Band | null {
+  if (accuracy.answered === 0) return null;
+  const share = shareRight(accuracy);
+  return share < 0.5 ? "start" : share < 0.8 ? "build" : "good";
+}
+
+/** Splits the topics with enough answers at the middle, so that none is in both lists. */
+export function strongestAndWeakest<Topic extends Accuracy>(topics: readonly Topic[]) {
+  const ranked = topics
+    .filter((topic) => topic.answered >= ANSWERS_TO_RANK)
+    .sort((a, b) => shareRight(b) - shareRight(a) || b.answered - a.answered);
+  const middle = ranked[Math.floor(ranked.length / 2)];
+  const split = (middle && bandOf(middle) === "start" ? Math.floor : Math.ceil)(ranked.length / 2);
+  return {
+    strongest: ranked.slice(0, split).slice(0, MOST_RANKED),
+    weakest: ranked.slice(split).reverse().slice(0, MOST_RANKED),
+  };
+}

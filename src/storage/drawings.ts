@@ -1,0 +1,28 @@
+import { eq } from "drizzle-orm";
+import { isAmong, putRows } from "./batches";
+import type { Sql } from "./database";
+import { drawings } from "./schema";
+
+export async function inkByResponse(sql: Sql, responseIds: string[]): Promise<Map<string, string>> {
+  const rows = await sql.select().from(drawings).where(isAmong(drawings.responseId, responseIds));
+  return new Map(rows.map((row) => [row.responseId, row.ink]));
+}
+
+export async function idsWithInk(sql: Sql, responseIds: string[]): Promise<string[]> {
+  const rows = await sql
+    .select({ id: drawings.responseId })
+    .from(drawings)
+    .where(isAmong(drawings.responseId, responseIds));
+  return rows.map((row) => row.id);
+}
+
+/** An empty pad stores nothing. */
+export async function putInk(
+  sql: Sql,
+  responseId: string,
+  ink: string | null,
+  updatedAt: number,
+): Promise<void> {
+  if (ink === null) await sql.delete(drawings).where(eq(drawings.responseId, responseId));
+  else await putRows(sql, drawings, [{ responseId, ink, updatedAt }]);
+}
