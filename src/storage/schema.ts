@@ -2,6 +2,7 @@ import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { Day } from "@/rules/calendar";
 import type { AttemptKind, ExamLevel, SectionKind } from "@/rules/exam";
 import type { Task } from "@/rules/plan";
+import type { MistakeCause } from "@/rules/retries";
 
 // Times are milliseconds since the epoch. Synced rows can arrive in any order, so they hold no foreign keys.
 const level = () => text().$type<ExamLevel>().notNull();
@@ -133,6 +134,12 @@ export const standings = sqliteTable("standings", {
   missKind: text().$type<MissKind>(),
   missAt: integer(),
   missOn: day(),
+  /** Correct answers given on or after their due date since the last miss. */
+  passedRetryCount: integer().notNull(),
+  /** Null when the question was never missed, or has passed every retry. */
+  retryDueOn: day(),
+  firstEliminated: text({ mode: "json" }).$type<number[]>().notNull(),
+  firstChoice: integer(),
 });
 
 export const drawings = sqliteTable("drawings", {
@@ -157,6 +164,61 @@ export const lessonsDone = sqliteTable("lessonsDone", {
   doneAt: integer().notNull(),
 });
 
+export const mistakeTags = sqliteTable("mistakeTags", {
+  questionId: text().primaryKey(),
+  /** Null after the student removes the tag, because sync never treats a missing row as a deletion. */
+  cause: text().$type<MistakeCause>(),
+  ...stamp(),
+});
+
+/** One row per setting, so that edits to different settings on two devices both survive. */
+export const settings = sqliteTable("settings", {
+  name: text().primaryKey(),
+  value: text({ mode: "json" }).$type<boolean | number | string>().notNull(),
+  ...stamp(),
+});
+
+/** The sentences highlighted in one passage during one attempt. */
+export const highlights = sqliteTable("highlights", {
+  id: text().primaryKey(),
+  attemptId: text().notNull(),
+  sentenceIndexes: text({ mode: "json" }).$type<number[]>().notNull(),
+  ...stamp(),
+});
+
+/** Append-only. A card's schedule is derived by replaying its reviews. */
+export const cardReviews = sqliteTable("cardReviews", {
+  id: text().primaryKey(),
+  cardId: text().notNull(),
+  /** An FSRS grade, from 1 (again) to 4 (easy). */
+  rating: integer().notNull(),
+  reviewedAt: integer().notNull(),
+  reviewedOn: day().notNull(),
+});
+
+const createEssayColumns = () => ({
+  id: text().primaryKey(),
+  level: level(),
+  promptPairId: text().notNull(),
+  promptIndex: integer().notNull(),
+  body: text().notNull(),
+  startedAt: integer().notNull(),
+  deadline: integer().notNull(),
+  extraTime: flag().notNull(),
+});
+
+/** Local only. Finishing moves the row to `essays` under the same id. */
+export const essayDrafts = sqliteTable("essayDrafts", createEssayColumns());
+
+/** Append-only. */
+export const essays = sqliteTable("essays", { ...createEssayColumns(), finishedAt: integer().notNull() });
+
+export const essayChecklists = sqliteTable("essayChecklists", {
+  essayId: text().primaryKey(),
+  checkedItemIds: text({ mode: "json" }).$type<string[]>().notNull(),
+  ...stamp(),
+});
+
 export const purchases = sqliteTable("purchases", {
   transactionId: text().primaryKey(),
   productId: text().notNull(),
@@ -173,6 +235,12 @@ export const syncedTables = {
   drawings,
   sightings,
   lessonsDone,
+  mistakeTags,
+  settings,
+  highlights,
+  cardReviews,
+  essays,
+  essayChecklists,
 };
 
 /** Names each synced row that has changed since the last push. */
@@ -192,3 +260,6 @@ export type Draft = typeof drafts.$inferSelect;
 export type Response = typeof responses.$inferSelect;
 export type Standing = typeof standings.$inferSelect;
 export type Sighting = typeof sightings.$inferSelect;
+export type CardReview = typeof cardReviews.$inferSelect;
+export type EssayDraft = typeof essayDrafts.$inferSelect;
+export type Essay = typeof essays.$inferSelect;

@@ -14,7 +14,7 @@ export const syncFiles = sqliteTable("syncFiles", {
   /** A listing has shown it in the cloud. */
   isUploaded: flag(),
   /** How many rounds in a row have not found it. */
-  misses: integer().notNull().default(0),
+  missingCount: integer().notNull().default(0),
 });
 
 /** Which batches hold the latest version of each row. */
@@ -38,10 +38,10 @@ export const eraseMarkers = sqliteTable(
     account: text().notNull(),
     name: text().notNull(),
     /** This device has carried the deletion out. */
-    isSettled: flag(),
+    isApplied: flag(),
     isUploaded: flag(),
-    /** Fingerprints of what the deleting device held. */
-    had: text().notNull(),
+    /** Concatenated hashes of the items that the deleting device stored. */
+    itemHashes: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.account, table.name] })],
 );

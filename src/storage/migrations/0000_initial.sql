@@ -20,6 +20,14 @@ CREATE TABLE `attempts` (
 
 CREATE INDEX `attemptsByForm` ON `attempts` (`state`,`formId`,`finishedAt`);
 CREATE INDEX `attemptsByKind` ON `attempts` (`kind`,`level`,`state`,`finishedAt`);
+CREATE TABLE `cardReviews` (
+	`id` text PRIMARY KEY NOT NULL,
+	`cardId` text NOT NULL,
+	`rating` integer NOT NULL,
+	`reviewedAt` integer NOT NULL,
+	`reviewedOn` text NOT NULL
+);
+
 CREATE TABLE `deviceFacts` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -44,9 +52,54 @@ CREATE TABLE `drawings` (
 	`ink` text NOT NULL
 );
 
+CREATE TABLE `essayChecklists` (
+	`essayId` text PRIMARY KEY NOT NULL,
+	`checkedItemIds` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deviceId` text NOT NULL
+);
+
+CREATE TABLE `essayDrafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`level` text NOT NULL,
+	`promptPairId` text NOT NULL,
+	`promptIndex` integer NOT NULL,
+	`body` text NOT NULL,
+	`startedAt` integer NOT NULL,
+	`deadline` integer NOT NULL,
+	`extraTime` integer NOT NULL
+);
+
+CREATE TABLE `essays` (
+	`id` text PRIMARY KEY NOT NULL,
+	`level` text NOT NULL,
+	`promptPairId` text NOT NULL,
+	`promptIndex` integer NOT NULL,
+	`body` text NOT NULL,
+	`startedAt` integer NOT NULL,
+	`deadline` integer NOT NULL,
+	`extraTime` integer NOT NULL,
+	`finishedAt` integer NOT NULL
+);
+
+CREATE TABLE `highlights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`attemptId` text NOT NULL,
+	`sentenceIndexes` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deviceId` text NOT NULL
+);
+
 CREATE TABLE `lessonsDone` (
 	`lessonId` text PRIMARY KEY NOT NULL,
 	`doneAt` integer NOT NULL
+);
+
+CREATE TABLE `mistakeTags` (
+	`questionId` text PRIMARY KEY NOT NULL,
+	`cause` text,
+	`updatedAt` integer NOT NULL,
+	`deviceId` text NOT NULL
 );
 
 CREATE TABLE `outbox` (
@@ -114,6 +167,13 @@ CREATE TABLE `responses` (
 CREATE INDEX `responsesByAttempt` ON `responses` (`attemptId`,`correct`);
 CREATE INDEX `responsesByQuestion` ON `responses` (`questionId`);
 CREATE INDEX `responsesByDay` ON `responses` (`level`,`reached`,`answeredOn`);
+CREATE TABLE `settings` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deviceId` text NOT NULL
+);
+
 CREATE TABLE `sightings` (
 	`questionId` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
@@ -135,15 +195,19 @@ CREATE TABLE `standings` (
 	`missId` text,
 	`missKind` text,
 	`missAt` integer,
-	`missOn` text
+	`missOn` text,
+	`passedRetryCount` integer NOT NULL,
+	`retryDueOn` text,
+	`firstEliminated` text NOT NULL,
+	`firstChoice` integer
 );
 
 CREATE TABLE `eraseMarkers` (
 	`account` text NOT NULL,
 	`name` text NOT NULL,
-	`isSettled` integer NOT NULL,
+	`isApplied` integer NOT NULL,
 	`isUploaded` integer NOT NULL,
-	`had` text NOT NULL,
+	`itemHashes` text NOT NULL,
 	PRIMARY KEY(`account`, `name`)
 );
 
@@ -162,7 +226,7 @@ CREATE TABLE `syncFiles` (
 	`isOwn` integer NOT NULL,
 	`isApplied` integer NOT NULL,
 	`isUploaded` integer NOT NULL,
-	`misses` integer DEFAULT 0 NOT NULL
+	`missingCount` integer DEFAULT 0 NOT NULL
 );
 
 CREATE UNIQUE INDEX `syncFiles_name_unique` ON `syncFiles` (`name`);

@@ -1,0 +1,2 @@
+/** Keeps zod and the merge out of start-up. */
+export const loadRound = (): typeof import("./round") => require("./round");
