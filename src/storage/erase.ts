@@ -1,59 +1,51 @@
-import { not, sql as raw } from "drizzle-orm";
+import { not } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { isAmong } from "./batches";
 import type { Sql } from "./database";
 import type { SyncedTableName } from "./outbox";
-import { drafts, outbox, standings, syncedTables } from "./schema";
-import { keyColumnOf } from "./sync-rows";
-import { rowCopies, syncFiles } from "./sync-schema";
+import { drafts, essayDrafts, standings, syncedTables } from "./schema";
+import { clearSyncState } from "./sync-files";
+import { getKeyColumn, SYNCED_TABLE_NAMES } from "./sync-rows";
 
-const { profiles, plans, planItems, attempts, responses, drawings, sightings, lessonsDone } = syncedTables;
+/** Primary keys by table. A table that is omitted retains no rows. */
+export type RetainedKeys = Partial<Record<SyncedTableName | "drafts" | "essayDrafts", string[]>>;
 
-const SYNC_RECORDS = [outbox, rowCopies, syncFiles];
+/**
+ * Deletes the sync state and all student data except `retainedKeys`. Purchases are not deleted.
+ * A caller that retains responses must refresh their standings.
+ */
+export async function eraseWork(sql: Sql, retainedKeys: RetainedKeys = {}): Promise<void> {
+  const deleteExcept = (keyColumn: SQLiteColumn, keys: string[] = []) =>
+    sql.delete(keyColumn.table).where(not(isAmong(keyColumn, keys)));
 
-/** Clears everything that the student made. The pass stays. */
-export async function eraseWork(sql: Sql): Promise<void> {
-  for (const table of [...Object.values(syncedTables), drafts, standings, ...SYNC_RECORDS]) {
-    await sql.delete(table);
-  }
+  for (const tableName of SYNCED_TABLE_NAMES)
+    await deleteExcept(getKeyColumn(tableName), retainedKeys[tableName]);
+  await deleteExcept(drafts.id, retainedKeys.drafts);
+  await deleteExcept(essayDrafts.id, retainedKeys.essayDrafts);
+  await sql.delete(standings);
+  await clearSyncState(sql);
 }
 
-/** Just enough of each piece of work to tell it from any other. */
-export async function listHoldings(sql: Sql) {
-  const answersIn = (table: typeof responses | typeof drafts) => {
+/** Reads the columns that identify each stored item, for comparison with an erase marker. */
+export async function readWorkItems(sql: Sql) {
+  const { profiles, attempts, responses, lessonsDone, mistakeTags, highlights, cardReviews, essays } =
+    syncedTables;
+  const selectAnswers = (table: typeof responses | typeof drafts) => {
     const { id, attemptId, questionId, choice } = table;
     return sql.select({ id, attemptId, questionId, choice }).from(table);
   };
   return {
     profiles: await sql.select().from(profiles),
     attempts: await sql.select({ id: attempts.id, deviceId: attempts.deviceId }).from(attempts),
-    responses: await answersIn(responses),
-    drafts: await answersIn(drafts),
-    lessons: await sql.select().from(lessonsDone),
+    responses: await selectAnswers(responses),
+    drafts: await selectAnswers(drafts),
+    lessonsDone: await sql.select().from(lessonsDone),
+    mistakeTags: await sql.select().from(mistakeTags),
+    highlights: await sql.select({ id: highlights.id, attemptId: highlights.attemptId }).from(highlights),
+    cardReviews: await sql.select({ id: cardReviews.id }).from(cardReviews),
+    essays: await sql.select({ id: essays.id, body: essays.body }).from(essays),
+    essayDrafts: await sql.select({ id: essayDrafts.id, body: essayDrafts.body }).from(essayDrafts),
   };
 }
 
-export type Holdings = Awaited<ReturnType<typeof listHoldings>>;
-
-export type KeptWork = Record<"attemptIds" | "answerIds" | "seenQuestionIds" | "lessonIds", string[]>;
-
-/** The profile stays too. The caller derives the standings again. */
-export async function eraseWorkExcept(sql: Sql, kept: KeptWork): Promise<void> {
-  for (const table of [plans, planItems, standings]) await sql.delete(table);
-  await sql.delete(attempts).where(not(isAmong(attempts.id, kept.attemptIds)));
-  await sql.delete(responses).where(not(isAmong(responses.id, kept.answerIds)));
-  await sql.delete(drafts).where(not(isAmong(drafts.id, kept.answerIds)));
-  await sql.delete(drawings).where(not(isAmong(drawings.responseId, kept.answerIds)));
-  await sql.delete(sightings).where(not(isAmong(sightings.questionId, kept.seenQuestionIds)));
-  await sql.delete(lessonsDone).where(not(isAmong(lessonsDone.lessonId, kept.lessonIds)));
-}
-
-/** For a folder that holds none of this device's work. Ink waits while its question is open. */
-export async function queueAllAfresh(sql: Sql): Promise<void> {
-  for (const table of SYNC_RECORDS) await sql.delete(table);
-  for (const tableName of Object.keys(syncedTables) as SyncedTableName[]) {
-    const key = keyColumnOf(tableName);
-    await sql.run(raw`
-      insert into outbox (tableName, rowKey)
-      select ${tableName}, ${key} from ${syncedTables[tableName]} where ${key} not in (select id from drafts)`);
-  }
-}
+export type WorkItems = Awaited<ReturnType<typeof readWorkItems>>;

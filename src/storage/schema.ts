@@ -250,7 +250,10 @@ export const outbox = sqliteTable("outbox", {
   rowKey: text().notNull(),
 });
 
-export const deviceFacts = sqliteTable("deviceFacts", { name: text().primaryKey(), value: text().notNull() });
+export const deviceMetadata = sqliteTable("deviceMetadata", {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
 
 export type Profile = typeof profiles.$inferSelect;
 export type StoredPlan = typeof plans.$inferSelect;

@@ -9,51 +9,54 @@ import { outbox, syncedTables } from "./schema";
 /** One version of one synced row. */
 export type Change = { [Name in SyncedTableName]: { table: Name; row: SyncedRow<Name> } }[SyncedTableName];
 
-export interface RowAddress {
+export interface RowRef {
   tableName: SyncedTableName;
   rowKey: string;
 }
 
-export const keyColumnOf = (tableName: SyncedTableName): SQLiteColumn =>
+export const SYNCED_TABLE_NAMES = Object.keys(syncedTables) as SyncedTableName[];
+
+export const getKeyColumn = (tableName: SyncedTableName): SQLiteColumn =>
   Object.values(getTableColumns(syncedTables[tableName])).find((column) => column.primary);
 
-export const addressOf = ({ table, row }: Change): RowAddress => ({
+export const getRowRef = ({ table, row }: Change): RowRef => ({
   tableName: table,
-  rowKey: String((row as Record<string, unknown>)[keyColumnOf(table).name]),
+  rowKey: String((row as Record<string, unknown>)[getKeyColumn(table).name]),
 });
 
-/** An address as one string, for use as a map's key. */
-export const pathAt = ({ tableName, rowKey }: RowAddress): string => `${tableName}/${rowKey}`;
+/** Returns a string that identifies the row across all tables, for use as a map key. */
+export const formatRowRef = ({ tableName, rowKey }: RowRef): string => `${tableName}/${rowKey}`;
 
-export const pathOf = (change: Change): string => pathAt(addressOf(change));
+export const getChangeKey = (change: Change): string => formatRowRef(getRowRef(change));
 
-const keysByTable = (addresses: RowAddress[]) =>
-  [...groupBy(addresses, (address) => address.tableName)].map(([tableName, group]) => ({
+const groupKeysByTable = (refs: RowRef[]) =>
+  [...groupBy(refs, (ref) => ref.tableName)].map(([tableName, group]) => ({
     tableName,
-    keys: group.map((address) => address.rowKey),
+    keys: group.map((ref) => ref.rowKey),
   }));
 
-/** Matches a table's entries for these rows, and nothing when there are none. */
-export const pointsAt = (entries: Record<keyof RowAddress, SQLiteColumn>, addresses: RowAddress[]): SQL =>
+/** Builds a condition on `tableName` and `rowKey`. It matches no row when `refs` is empty. */
+export const matchRowRefs = (columns: Record<keyof RowRef, SQLiteColumn>, refs: RowRef[]): SQL =>
   or(
-    ...keysByTable(addresses).map(({ tableName, keys }) =>
-      and(eq(entries.tableName, tableName), isAmong(entries.rowKey, keys)),
+    ...groupKeysByTable(refs).map(({ tableName, keys }) =>
+      and(eq(columns.tableName, tableName), isAmong(columns.rowKey, keys)),
     ),
   ) ?? raw`0`;
 
-export async function findChanges(sql: Sql, addresses: RowAddress[]): Promise<Change[]> {
-  const found: Change[] = [];
-  for (const { tableName, keys } of keysByTable(addresses)) {
+/** Reads the stored version of each referenced row. Missing rows are omitted. */
+export async function findChanges(sql: Sql, refs: RowRef[]): Promise<Change[]> {
+  const changes: Change[] = [];
+  for (const { tableName, keys } of groupKeysByTable(refs)) {
     const rows = await sql
       .select()
       .from(syncedTables[tableName])
-      .where(isAmong(keyColumnOf(tableName), keys));
-    for (const row of rows) found.push({ table: tableName, row } as Change);
+      .where(isAmong(getKeyColumn(tableName), keys));
+    for (const row of rows) changes.push({ table: tableName, row } as Change);
   }
-  return found;
+  return changes;
 }
 
-/** Stores rows without queueing them for sync. */
+/** Upserts rows without adding them to the outbox. */
 export async function putChanges(sql: Sql, changes: Change[]): Promise<void> {
   for (const [tableName, group] of groupBy(changes, (change) => change.table)) {
     const rows = group.map((change) => change.row);
@@ -61,12 +64,14 @@ export async function putChanges(sql: Sql, changes: Change[]): Promise<void> {
   }
 }
 
-export const outboxAfter = (sql: Sql, sequence: number, limit: number) =>
-  sql.select().from(outbox).where(gt(outbox.sequence, sequence)).orderBy(outbox.sequence).limit(limit);
+export const readOutbox = (sql: Sql, afterSequence: number, limit: number) =>
+  sql.select().from(outbox).where(gt(outbox.sequence, afterSequence)).orderBy(outbox.sequence).limit(limit);
 
-export const hasQueuedRows = async (sql: Sql): Promise<boolean> => (await outboxAfter(sql, 0, 1)).length > 0;
+export const hasQueuedRows = async (sql: Sql): Promise<boolean> => (await readOutbox(sql, 0, 1)).length > 0;
 
-/** A row that changed again after `lastSequence` stays queued. */
-export async function unqueue(sql: Sql, addresses: RowAddress[], lastSequence: number): Promise<void> {
-  await sql.delete(outbox).where(and(lte(outbox.sequence, lastSequence), pointsAt(outbox, addresses)));
+export const enqueueRows = (sql: Sql, refs: RowRef[]): Promise<void> => putRows(sql, outbox, refs);
+
+/** A row that changed again after `lastSequence` stays in the outbox. */
+export async function dequeueRows(sql: Sql, refs: RowRef[], lastSequence: number): Promise<void> {
+  await sql.delete(outbox).where(and(lte(outbox.sequence, lastSequence), matchRowRefs(outbox, refs)));
 }

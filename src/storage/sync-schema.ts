@@ -1,23 +1,25 @@
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import type { syncedTables } from "./schema";
 
-const flag = () => integer({ mode: "boolean" }).notNull();
+const createBooleanColumn = () => integer({ mode: "boolean" }).notNull();
 
-/** The batches in the cloud folder that this device has written or read. */
+/** The batch files that this device has written or read. */
 export const syncFiles = sqliteTable("syncFiles", {
   id: integer().primaryKey(),
   name: text().notNull().unique(),
+  /** In UTF-8 bytes. */
   size: integer().notNull(),
-  isOwn: flag(),
+  /** The file was written under this device's id. */
+  isOwn: createBooleanColumn(),
   /** False until the last of its rows is merged, which can take several transactions. */
-  isApplied: flag(),
-  /** A listing has shown it in the cloud. */
-  isUploaded: flag(),
-  /** How many rounds in a row have not found it. */
+  isApplied: createBooleanColumn(),
+  /** A listing has confirmed that the file is in the cloud. */
+  isUploaded: createBooleanColumn(),
+  /** The number of consecutive sync cycles in which the file was missing or truncated. */
   missingCount: integer().notNull().default(0),
 });
 
-/** Which batches hold the latest version of each row. */
+/** Maps each row to the batch files that contain its latest synced version. */
 export const rowCopies = sqliteTable(
   "rowCopies",
   {
@@ -31,15 +33,15 @@ export const rowCopies = sqliteTable(
   ],
 );
 
-/** One for each "Delete all my data" known to have happened in a cloud account. */
+/** One row per known "Delete all my data" in a cloud account. */
 export const eraseMarkers = sqliteTable(
   "eraseMarkers",
   {
     account: text().notNull(),
     name: text().notNull(),
-    /** This device has carried the deletion out. */
-    isApplied: flag(),
-    isUploaded: flag(),
+    /** The deletion has been applied to this database. */
+    isApplied: createBooleanColumn(),
+    isUploaded: createBooleanColumn(),
     /** Concatenated hashes of the items that the deleting device stored. */
     itemHashes: text().notNull(),
   },

@@ -1,21 +1,21 @@
 import type { Sql } from "./database";
-import { readFact, writeFact } from "./device-facts";
+import { readMetadata, writeMetadata } from "./device-metadata";
 
 export async function readSyncSettings(sql: Sql) {
-  const lastSyncAt = await readFact(sql, "lastSyncAt");
+  const lastSyncAt = await readMetadata(sql, "lastSyncAt");
   return {
-    isEnabled: (await readFact(sql, "syncSwitch")) !== "off",
-    /** The cloud account that this device's work belongs to. */
-    account: (await readFact(sql, "syncAccount")) ?? null,
+    isEnabled: (await readMetadata(sql, "syncEnabled")) !== "false",
+    /** The id of the cloud account that the local data is linked to; null before the first sync. */
+    account: (await readMetadata(sql, "syncAccount")) ?? null,
     lastSyncAt: lastSyncAt ? Number(lastSyncAt) : null,
   };
 }
 
-export const saveSyncSwitch = (sql: Sql, isOn: boolean): Promise<void> =>
-  writeFact(sql, "syncSwitch", isOn ? "on" : "off");
+export const saveSyncEnabled = (sql: Sql, isEnabled: boolean): Promise<void> =>
+  writeMetadata(sql, "syncEnabled", String(isEnabled));
 
 export const saveSyncAccount = (sql: Sql, account: string): Promise<void> =>
-  writeFact(sql, "syncAccount", account);
+  writeMetadata(sql, "syncAccount", account);
 
-export const saveLastSync = (sql: Sql, at: number | null): Promise<void> =>
-  writeFact(sql, "lastSyncAt", String(at ?? ""));
+export const saveLastSyncAt = (sql: Sql, timestamp: number | null): Promise<void> =>
+  writeMetadata(sql, "lastSyncAt", String(timestamp ?? ""));

@@ -1,19 +1,19 @@
 import { groupBy, sumOf } from "@/rules/collections";
-import { pathAt, pathOf, type Change, type RowAddress } from "@/storage/sync-rows";
+import { formatRowRef, getChangeKey, type Change, type RowRef } from "@/storage/sync-rows";
 import type { Study } from "@/study/study";
+import type { CloudSession } from "./cloud-session";
 import type { CloudFile } from "./cloud/cloud-folder";
 import { decodeBatch, encodeBatch, type Batch } from "./file-format";
 import {
   BATCH_KINDS,
-  batchName,
-  FULL_SIZE,
-  isOfKind,
-  roleOf,
+  classifyFile,
+  formatBatchName,
+  isBatchOfKind,
   type BatchKind,
-  type Era,
-  type FileRole,
+  type Epoch,
+  type FileCategory,
 } from "./file-names";
-import type { FolderVisit } from "./folder-visit";
+import { getByteLength, TARGET_BATCH_BYTES } from "./file-sizes";
 
 export interface StoredBatch extends Batch {
   name: string;
@@ -21,82 +21,86 @@ export interface StoredBatch extends Batch {
   uploaded: boolean;
 }
 
-/** Batches are handed over one by one, so that a round that is cut short keeps its progress. */
-type OnBatch = (batch: StoredBatch) => Promise<void>;
+/** Called once per batch, so that an interrupted cycle keeps its progress. */
+type BatchCallback = (batch: StoredBatch) => Promise<void>;
 
-/** The student's work in the cloud, whichever service holds it. */
+/** The service-independent interface to the synced rows in the cloud. */
 export interface BatchStore {
-  push(changes: Change[], onSent: OnBatch): Promise<void>;
-  /** `since` names the files already applied. Resolves to how many others have yet to be downloaded. */
-  pull(since: ReadonlySet<string>, onArrival: OnBatch): Promise<number>;
-  /** What the folder holds. */
-  status(): Promise<Record<FileRole, CloudFile[]>>;
+  push(changes: Change[], onWritten: BatchCallback): Promise<void>;
+  /** `since` is the set of applied file names. Returns the number of files that are not downloaded yet. */
+  pull(since: ReadonlySet<string>, onDownloaded: BatchCallback): Promise<number>;
+  /** Returns the listed files by category. */
+  status(): Promise<Record<FileCategory, CloudFile[]>>;
 }
 
-/** A response travels behind its attempt, so that no device has one without the other. */
-export const escortOf = ({ table, row }: Change): RowAddress[] =>
-  table === "responses" ? [{ tableName: "attempts", rowKey: row.attemptId }] : [];
+/** The rows that must precede `change` in its batch, so that no device stores a response without its attempt. */
+export const getDependencies = (change: Change): RowRef[] =>
+  change.table === "responses" ? [{ tableName: "attempts", rowKey: change.row.attemptId }] : [];
 
-function split(changes: Change[], fullSize: number): Change[][] {
-  const entries = new Map(
-    changes.map((change) => [pathOf(change), { change, size: JSON.stringify(change).length }]),
-  );
-  const batches: Set<Change>[] = [];
-  let room = 0;
-  for (const entry of entries.values()) {
-    if (batches.some((batch) => batch.has(entry.change))) continue;
-    const party = [...escortOf(entry.change).flatMap((address) => entries.get(pathAt(address)) ?? []), entry];
-    const addedSize = () => sumOf(party, ({ change, size }) => (batches.at(-1)?.has(change) ? 0 : size));
-    if (addedSize() > room) {
-      batches.push(new Set());
-      room = fullSize;
+export const getTotalBytes = (changes: Change[]): number =>
+  sumOf(changes, (change) => getByteLength(JSON.stringify(change)));
+
+const getBatchKind = (change: Change): BatchKind => (change.table === "drawings" ? "ink" : "work");
+
+function splitIntoBatches(changes: Change[], targetBytes: number): Change[][] {
+  const changesByKey = new Map(changes.map((change) => [getChangeKey(change), change]));
+  const batches: Change[][] = [];
+  let batch = new Set<Change>();
+  let batchBytes = 0;
+  for (const change of changes) {
+    const dependencies = getDependencies(change).flatMap((ref) => changesByKey.get(formatRowRef(ref)) ?? []);
+    const group = [...dependencies, change];
+    batchBytes += getTotalBytes(group.filter((member) => !batch.has(member)));
+    if (batchBytes > targetBytes && batch.size > 0) {
+      batches.push([...batch]);
+      batch = new Set();
+      batchBytes = getTotalBytes(group);
     }
-    room -= addedSize();
-    for (const { change } of party) batches.at(-1)?.add(change);
+    for (const member of group) batch.add(member);
   }
-  return batches.map((batch) => [...batch]);
+  return batch.size > 0 ? [...batches, [...batch]] : batches;
 }
 
-const kindOf = (change: Change): BatchKind => (change.table === "drawings" ? "ink" : "work");
-
-export function openBatchStore(
-  visit: FolderVisit,
-  era: Era,
+export function createBatchStore(
+  session: CloudSession,
+  epoch: Epoch,
   { deviceId, newId }: Pick<Study, "deviceId" | "newId">,
 ): BatchStore {
-  async function status() {
-    const files: Record<FileRole, CloudFile[]> = {
+  async function listFilesByCategory() {
+    const files: Record<FileCategory, CloudFile[]> = {
       marker: [],
       current: [],
       erased: [],
-      early: [],
-      unusable: [],
+      laterEpoch: [],
+      unsupported: [],
     };
-    for (const file of await visit.list()) files[roleOf(file.name, era)].push(file);
+    for (const file of await session.listFiles()) files[classifyFile(file.name, epoch)].push(file);
     return files;
   }
 
   return {
-    status,
+    status: listFilesByCategory,
 
-    async push(all, onSent) {
-      const byKind = groupBy(all, kindOf);
+    async push(allChanges, onWritten) {
+      const changesByKind = groupBy(allChanges, getBatchKind);
       for (const kind of BATCH_KINDS) {
-        for (const changes of split(byKind.get(kind) ?? [], FULL_SIZE[kind])) {
-          const name = batchName(kind, era, newId());
+        for (const changes of splitIntoBatches(changesByKind.get(kind) ?? [], TARGET_BATCH_BYTES[kind])) {
+          const name = formatBatchName(kind, epoch, newId());
           const text = encodeBatch({ deviceId, changes });
-          await visit.write(name, text);
-          await onSent({ name, size: text.length, uploaded: false, deviceId, changes });
+          await session.writeFile(name, text);
+          await onWritten({ name, size: getByteLength(text), uploaded: false, deviceId, changes });
         }
       }
     },
 
-    async pull(since, onArrival) {
-      const inkLast = (file: CloudFile) => Number(isOfKind(file.name, "ink"));
-      const fresh = (await status()).current
-        .filter((file) => !since.has(file.name))
-        .sort((a, b) => inkLast(a) - inkLast(b));
-      return visit.download(fresh, decodeBatch, (file, batch) => onArrival({ ...file, ...batch }));
+    async pull(since, onDownloaded) {
+      const newFiles = (await listFilesByCategory()).current.filter((file) => !since.has(file.name));
+      const isInk = (file: CloudFile) => isBatchOfKind(file.name, "ink");
+      // Ink is downloaded last because it is large and no score depends on it.
+      const orderedFiles = [...newFiles.filter((file) => !isInk(file)), ...newFiles.filter(isInk)];
+      return session.downloadFiles(orderedFiles, decodeBatch, (file, batch) =>
+        onDownloaded({ ...file, ...batch }),
+      );
     },
   };
 }

@@ -1,74 +1,93 @@
-import { eraseWork, eraseWorkExcept, queueAllAfresh, type KeptWork } from "@/storage/erase";
+import { eraseWork, type RetainedKeys } from "@/storage/erase";
 import { findProfile } from "@/storage/plans";
 import { refreshStandings } from "@/storage/standings";
-import { listSyncFiles } from "@/storage/sync-files";
-import { addMarker, settleMarkers } from "@/storage/sync-markers";
+import { enqueueAllRows, listSyncFiles } from "@/storage/sync-files";
+import { addMarker, listMarkers, readItemHashes, setMarkersApplied } from "@/storage/sync-markers";
 import { putChanges } from "@/storage/sync-rows";
-import { readSyncSettings, saveLastSync } from "@/storage/sync-settings";
-import { command, quietCommand, type Study, type Turn } from "@/study/study";
-import { markerName } from "./file-names";
-import { refreshScreens } from "./refresh-screens";
-import { findStranded, fingerprintWork, type Stranded } from "./stranded";
+import { readSyncSettings, saveLastSyncAt } from "@/storage/sync-settings";
+import { ownOpenAttempts } from "@/study/own-attempts";
+import { command, quietCommand, type UseCaseContext } from "@/study/study";
+import { createMissingDraft } from "./draft-conflicts";
+import { formatMarkerName } from "./file-names";
+import { splitHashes } from "./hash";
+import { computeItemHashes, findUnsyncedWork, type UnsyncedWork } from "./unsynced-work";
 
-/** With sync off, or before any account, the cloud may hold a sibling's work: only this device is cleared. */
-export const eraseHere = command(async ({ sql, newId }) => {
+/**
+ * Erases the local data and stores a marker for upload. With sync disabled or no linked account it stores
+ * no marker, because the cloud data may belong to a sibling.
+ */
+export const eraseLocalData = command(async ({ sql, newId }) => {
   const { isEnabled, account } = await readSyncSettings(sql);
   if (isEnabled && account !== null) {
-    const had = await fingerprintWork(sql);
-    await addMarker(sql, {
-      account,
-      name: markerName(newId()),
-      itemHashes: had,
-      isApplied: true,
-      isUploaded: false,
-    });
+    const itemHashes = await computeItemHashes(sql);
+    const name = formatMarkerName(newId());
+    await addMarker(sql, { account, name, itemHashes, isApplied: true, isUploaded: false });
   }
   await eraseWork(sql);
-  await saveLastSync(sql, null);
+  await saveLastSyncAt(sql, null);
 });
 
-async function keepOnly({ sql, now, deviceId }: Turn, kept: KeptWork): Promise<void> {
-  await eraseWorkExcept(sql, kept);
-  await refreshStandings(sql, kept.seenQuestionIds);
+/** Returns null when `account` has no unapplied marker. */
+async function compareWithPendingMarkers(
+  context: UseCaseContext,
+  account: string,
+): Promise<UnsyncedWork | null> {
+  const pendingMarkers = (await listMarkers(context.sql, account)).filter((marker) => !marker.isApplied);
+  if (pendingMarkers.length === 0) return null;
+  let itemHashes = "";
+  for (const marker of pendingMarkers) itemHashes += await readItemHashes(context.sql, marker);
+  return findUnsyncedWork(context, new Set(splitHashes(itemHashes)));
+}
+
+async function eraseAllExcept(context: UseCaseContext, retainedKeys: RetainedKeys): Promise<void> {
+  const { sql, now, deviceId } = context;
   const profile = await findProfile(sql);
+  await eraseWork(sql, retainedKeys);
+  await refreshStandings(sql, retainedKeys.sightings ?? []);
+  for (const attempt of await ownOpenAttempts(context)) await createMissingDraft(context, attempt);
   if (!profile) return;
-  // The kept work needs a level and a date, but they must give way to any onboarding since the deletion.
+  // The retained work needs a profile. The minimum `updatedAt` lets any onboarding after the deletion win.
   const row = { ...profile, createdAt: now, updatedAt: Number.MIN_SAFE_INTEGER, deviceId };
   await putChanges(sql, [{ table: "profiles", row }]);
 }
 
-/** Carries out other devices' deletions here. */
-async function settle(turn: Turn, account: string, kept: Stranded["work"] | null): Promise<void> {
-  if (kept === null) await eraseWork(turn.sql);
-  else {
-    if (kept !== "all") await keepOnly(turn, kept);
-    await queueAllAfresh(turn.sql);
+async function applyMarkers(
+  context: UseCaseContext,
+  account: string,
+  { retainedKeys }: UnsyncedWork,
+  keepNewWork: boolean,
+) {
+  if (keepNewWork) {
+    if (retainedKeys !== "all") await eraseAllExcept(context, retainedKeys);
+    await enqueueAllRows(context.sql);
+  } else {
+    await eraseWork(context.sql);
   }
-  await settleMarkers(turn.sql, account);
+  await setMarkersApplied(context.sql, account);
 }
 
-export const settleAsAnswered = command(async (turn, keepNewWork: boolean) => {
-  const { account } = await readSyncSettings(turn.sql);
+/** Applies the pending markers with the student's decision. */
+export const resolvePendingMarkers = command(async (context, keepNewWork: boolean) => {
+  const { account } = await readSyncSettings(context.sql);
   if (account === null) return;
-  const stranded = await findStranded(turn, account);
-  if (stranded) await settle(turn, account, keepNewWork ? stranded.work : null);
+  const unsyncedWork = await compareWithPendingMarkers(context, account);
+  if (unsyncedWork) await applyMarkers(context, account, unsyncedWork, keepNewWork);
 });
 
-/** Null when there is no deletion to carry out. */
-const settleUnasked = quietCommand(async (turn, account: string) => {
-  const stranded = await findStranded(turn, account);
-  if (!stranded) return null;
-  const isUnrelated = stranded.work === "all";
-  // Work that has never been in this folder can't be what the student meant to delete.
-  const isNewcomer = isUnrelated && !(await listSyncFiles(turn.sql)).some((file) => file.isUploaded);
-  const toAskAbout = isNewcomer ? 0 : stranded.answers;
-  if (toAskAbout === 0) await settle(turn, account, isUnrelated ? "all" : null);
-  return toAskAbout;
-});
-
-/** Carries out the deletions that need no question, or resolves to the number of answers to ask about. */
-export async function meetErasures(study: Study, account: string): Promise<number> {
-  const toAskAbout = await settleUnasked(study, account);
-  if (toAskAbout === 0) await refreshScreens(study);
-  return toAskAbout ?? 0;
-}
+/**
+ * Applies the pending markers unless the student must decide first. Returns the number of unsynced items
+ * that need a decision, or 0 when no marker remains pending.
+ */
+export const tryApplyPendingMarkers = quietCommand(
+  async (context, account: string, onDataChanged: () => void) => {
+    const unsyncedWork = await compareWithPendingMarkers(context, account);
+    if (!unsyncedWork) return 0;
+    const isDisjoint = unsyncedWork.retainedKeys === "all";
+    // Data that has never been in this account cannot be the target of the deletion.
+    const isFirstSync = isDisjoint && !(await listSyncFiles(context.sql)).some((file) => file.isUploaded);
+    if (unsyncedWork.itemCount > 0 && !isFirstSync) return unsyncedWork.itemCount;
+    await applyMarkers(context, account, unsyncedWork, isDisjoint);
+    if (!isDisjoint) onDataChanged();
+    return 0;
+  },
+);

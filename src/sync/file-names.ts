@@ -1,53 +1,49 @@
-import { fingerprint } from "./fingerprint";
+import { hashText } from "./hash";
 
-export const FORMAT = 1;
-
-/** No larger file is written or read. */
-export const MAX_FILE_SIZE = 2_000_000;
+export const FORMAT_VERSION = 1;
 
 export const BATCH_KINDS = ["work", "ink"] as const;
 export type BatchKind = (typeof BATCH_KINDS)[number];
 
-/** Where a push starts another file. Work is kept smaller, because checking it takes longer. */
-export const FULL_SIZE: Record<BatchKind, number> = { work: 250_000, ink: 1_000_000 };
-
-/** Stands for the set of erase markers that a device has carried out. Batches of different eras never mix. */
-export interface Era {
-  erasures: number;
-  tag: string;
+/** Identifies the set of erase markers that a device has applied. It merges batches of its own epoch only. */
+export interface Epoch {
+  markerCount: number;
+  markerHash: string;
 }
 
-export const eraOf = (markerNames: string[]): Era => ({
-  erasures: markerNames.length,
-  tag: fingerprint([...markerNames].sort().join()),
+export const computeEpoch = (markerNames: string[]): Epoch => ({
+  markerCount: markerNames.length,
+  markerHash: hashText([...markerNames].sort().join()),
 });
 
-// Every format keeps these two patterns, so that an older app can still erase a newer one's files.
-const BATCH_NAME = /^([a-z]+)\.v(\d+)\.(\d+)-([a-z0-9]+)\.[^.]+\.json$/;
-const MARKER_NAME = /^erased\.[^.]+\.json$/;
+// Every format version must keep these patterns, so that an older app can erase a newer app's files.
+const BATCH_NAME_PATTERN = /^([a-z]+)\.v(\d+)\.(\d+)-([a-z0-9]+)\.[^.]+\.json$/;
+const MARKER_NAME_PATTERN = /^erased\.[^.]+\.json$/;
 
-export const batchName = (kind: BatchKind, era: Era, id: string): string =>
-  `${kind}.v${FORMAT}.${era.erasures}-${era.tag}.${id.toLowerCase()}.json`;
+export const formatBatchName = (kind: BatchKind, epoch: Epoch, id: string): string =>
+  `${kind}.v${FORMAT_VERSION}.${epoch.markerCount}-${epoch.markerHash}.${id.toLowerCase()}.json`;
 
-export const markerName = (id: string): string => `erased.${id.toLowerCase()}.json`;
+export const formatMarkerName = (id: string): string => `erased.${id.toLowerCase()}.json`;
 
-export const isMarkerName = (name: string): boolean => MARKER_NAME.test(name);
+export const isMarkerName = (name: string): boolean => MARKER_NAME_PATTERN.test(name);
 
-export const isOfKind = (name: string, kind: BatchKind): boolean => BATCH_NAME.exec(name)?.[1] === kind;
+export const isBatchOfKind = (name: string, kind: BatchKind): boolean =>
+  BATCH_NAME_PATTERN.exec(name)?.[1] === kind;
 
 /**
- * - `erased`: its writer had not carried out every deletion that this device has.
- * - `early`: it has arrived ahead of a marker.
- * - `unusable`: a newer format, or not a file of ours.
+ * - `current`: a batch of this device's epoch.
+ * - `erased`: its writer had not applied every marker that this device has applied.
+ * - `laterEpoch`: its writer had applied a marker that this device has not received.
+ * - `unsupported`: a newer format version, or an unknown name pattern.
  */
-export type FileRole = "marker" | "current" | "erased" | "early" | "unusable";
+export type FileCategory = "marker" | "current" | "erased" | "laterEpoch" | "unsupported";
 
-export function roleOf(name: string, era: Era): FileRole {
+export function classifyFile(name: string, epoch: Epoch): FileCategory {
   if (isMarkerName(name)) return "marker";
-  const [, kind, format, erasures, tag] = BATCH_NAME.exec(name) ?? [];
-  if (!kind) return "unusable";
-  if (Number(erasures) > era.erasures) return "early";
-  // A different set of markers that is no larger than ours must lack one of ours.
-  if (tag !== era.tag) return era.erasures > 0 ? "erased" : "unusable";
-  return Number(format) > FORMAT ? "unusable" : "current";
+  const [, kind, formatVersion, markerCount, markerHash] = BATCH_NAME_PATTERN.exec(name) ?? [];
+  if (!kind) return "unsupported";
+  if (Number(markerCount) > epoch.markerCount) return "laterEpoch";
+  // A different marker set that is not larger than the local set must lack a local marker.
+  if (markerHash !== epoch.markerHash) return epoch.markerCount > 0 ? "erased" : "unsupported";
+  return Number(formatVersion) > FORMAT_VERSION ? "unsupported" : "current";
 }

@@ -1,54 +1,53 @@
 import type { Database } from "@/storage/database";
 import {
   addMarker,
+  isMarkerApplied,
   listMarkers,
-  noteMarkerUploaded,
-  readFingerprints,
-  wasSettled,
+  readItemHashes,
+  setMarkerUploaded,
 } from "@/storage/sync-markers";
+import type { CloudSession } from "./cloud-session";
 import { decodeMarker, encodeMarker } from "./file-format";
 import { isMarkerName } from "./file-names";
-import { isWhole, type FolderVisit } from "./folder-visit";
+import { isFileComplete } from "./file-sizes";
+import { writeWithoutNotifying } from "./transactions";
 
-const EMPTY_MARKER_SIZE = encodeMarker("").length;
+const EMPTY_MARKER_BYTES = encodeMarker("").length;
 
-/** Stores the markers that are new here. Resolves to how many have yet to be downloaded. */
-export async function receiveMarkers(
+/** Stores new erase markers without applying them. Returns the number that are not downloaded yet. */
+export async function downloadMarkers(
   database: Database,
-  visit: FolderVisit,
+  session: CloudSession,
   account: string,
 ): Promise<number> {
-  const known = (await database.read((sql) => listMarkers(sql, account))).map((marker) => marker.name);
-  const fresh = (await visit.list()).filter(({ name }) => isMarkerName(name) && !known.includes(name));
-  return visit.download(fresh, decodeMarker, ({ name, uploaded }, { had }) =>
-    database.write(
-      async (sql) =>
-        addMarker(sql, {
-          account,
-          name,
-          itemHashes: had,
-          isUploaded: uploaded,
-          isApplied: await wasSettled(sql, name),
-        }),
-      { quiet: true },
-    ),
+  const knownNames = (await database.read((sql) => listMarkers(sql, account))).map((marker) => marker.name);
+  const newFiles = (await session.listFiles()).filter(
+    ({ name }) => isMarkerName(name) && !knownNames.includes(name),
+  );
+  return session.downloadFiles(newFiles, decodeMarker, ({ name, uploaded }, { itemHashes }) =>
+    writeWithoutNotifying(database, async (sql) => {
+      const isApplied = await isMarkerApplied(sql, name);
+      await addMarker(sql, { account, name, itemHashes, isApplied, isUploaded: uploaded });
+    }),
   );
 }
 
-/** Writes every marker that the folder lacks, whoever made it. Resolves to whether all are in the cloud. */
-export async function sendMarkers(database: Database, visit: FolderVisit, account: string): Promise<boolean> {
+/** Writes every known marker that the cloud lacks, whichever device created it. Returns whether all are uploaded. */
+export async function uploadMarkers(
+  database: Database,
+  session: CloudSession,
+  account: string,
+): Promise<boolean> {
   let areAllUploaded = true;
   for (const marker of await database.read((sql) => listMarkers(sql, account))) {
-    const findListed = async () => (await visit.list()).find((file) => file.name === marker.name);
-    if (!isWhole(await findListed(), EMPTY_MARKER_SIZE + marker.hadLength)) {
-      await visit.write(
-        marker.name,
-        encodeMarker(await database.read((sql) => readFingerprints(sql, marker))),
-      );
+    const findListedFile = async () => (await session.listFiles()).find((file) => file.name === marker.name);
+    if (!isFileComplete(await findListedFile(), EMPTY_MARKER_BYTES + marker.itemHashesLength)) {
+      const itemHashes = await database.read((sql) => readItemHashes(sql, marker));
+      await session.writeFile(marker.name, encodeMarker(itemHashes));
     }
-    if (!(await findListed())?.uploaded) areAllUploaded = false;
+    if (!(await findListedFile())?.uploaded) areAllUploaded = false;
     else if (!marker.isUploaded)
-      await database.write((sql) => noteMarkerUploaded(sql, marker), { quiet: true });
+      await writeWithoutNotifying(database, (sql) => setMarkerUploaded(sql, marker));
   }
   return areAllUploaded;
 }

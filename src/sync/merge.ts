@@ -1,71 +1,91 @@
 import { chunked } from "@/rules/collections";
-import { queueForSync } from "@/storage/outbox";
-import { addCopies, forgetCopies, listSyncFiles, putSyncFile } from "@/storage/sync-files";
-import { addressOf, findChanges, pathOf, putChanges, type Change } from "@/storage/sync-rows";
-import { quietCommand, rescore, type Study, type Turn } from "@/study/study";
+import { addRowCopies, deleteRowCopies, listSyncFiles, putSyncFile } from "@/storage/sync-files";
+import {
+  enqueueRows,
+  findChanges,
+  getChangeKey,
+  getRowRef,
+  putChanges,
+  type Change,
+} from "@/storage/sync-rows";
+import { quietCommand, rescore, type Study, type UseCaseContext } from "@/study/study";
 import type { BatchStore, StoredBatch } from "./batch-store";
+import { createConflictCopy } from "./conflict-copies";
+import { reconcileDrafts, recordConflictingDrafts } from "./draft-conflicts";
 import { compareVersions } from "./precedence";
-import { refreshScreens } from "./refresh-screens";
-import { closeOvertakenDrafts, reopenQuestions, spareFor } from "./twins";
 
-/** A tap waits behind one turn at most. */
-const ROWS_PER_TURN = 150;
+/** Limits how long a user action can wait behind sync in the database queue. */
+const MAX_ROWS_PER_TRANSACTION = 150;
 
-/** `stored` won over what was here; `latest` adds those that were here already. */
-async function keepWinners(turn: Turn, incoming: Change[]): Promise<{ stored: Change[]; latest: Change[] }> {
-  const { sql, catalog } = turn;
-  const held = new Map((await findChanges(sql, incoming.map(addressOf))).map((ours) => [pathOf(ours), ours]));
-  const stored: Change[] = [];
-  const latest: Change[] = [];
-  const spares: Change[] = [];
-  for (const theirs of incoming) {
-    const ours = held.get(pathOf(theirs));
-    const lead = ours ? compareVersions(theirs, ours) : 1;
-    if (ours) spares.push(...(lead > 0 ? spareFor(ours, theirs) : spareFor(theirs, ours)));
-    if (lead >= 0) latest.push(theirs);
-    if (lead > 0) {
-      stored.push(theirs);
-      held.set(pathOf(theirs), theirs);
+interface MergeResult {
+  /** The changes written to the database, including conflict copies. */
+  storedChanges: Change[];
+  /** The remote changes that are newer than or equal to the local version. */
+  currentChanges: Change[];
+}
+
+async function mergeChanges(context: UseCaseContext, remoteChanges: Change[]): Promise<MergeResult> {
+  const { sql, catalog } = context;
+  const localChanges = await findChanges(sql, remoteChanges.map(getRowRef));
+  const localByKey = new Map(localChanges.map((change) => [getChangeKey(change), change]));
+  const storedChanges: Change[] = [];
+  const currentChanges: Change[] = [];
+  const conflictCopies: Change[] = [];
+  for (const remote of remoteChanges) {
+    const key = getChangeKey(remote);
+    const local = localByKey.get(key);
+    const order = local ? compareVersions(remote, local) : 1;
+    if (local)
+      conflictCopies.push(
+        ...(order > 0 ? createConflictCopy(local, remote) : createConflictCopy(remote, local)),
+      );
+    if (order >= 0) currentChanges.push(remote);
+    if (order > 0) {
+      storedChanges.push(remote);
+      localByKey.set(key, remote);
     }
   }
 
-  await putChanges(sql, stored);
-  await forgetCopies(sql, stored.map(addressOf));
-  const answered = stored.flatMap(({ table, row }) => (table === "responses" ? row.questionId : []));
-  if (answered.length > 0) await rescore(sql, catalog, [...new Set(answered)]);
-  if (spares.length > 0) {
-    const made = (await keepWinners(turn, spares)).stored.map(addressOf);
-    for (const { tableName, rowKey } of made) await queueForSync(sql, tableName, [rowKey]);
-    stored.push(...spares);
+  await putChanges(sql, storedChanges);
+  await deleteRowCopies(sql, storedChanges.map(getRowRef));
+  const questionIds = storedChanges.flatMap(({ table, row }) =>
+    table === "responses" ? row.questionId : [],
+  );
+  if (questionIds.length > 0) await rescore(sql, catalog, [...new Set(questionIds)]);
+  if (conflictCopies.length > 0) {
+    const storedCopies = (await mergeChanges(context, conflictCopies)).storedChanges;
+    await enqueueRows(sql, storedCopies.map(getRowRef));
+    storedChanges.push(...storedCopies);
   }
-  return { stored, latest };
+  return { storedChanges, currentChanges };
 }
 
-/** Resolves to whether anything changed. */
-const mergePart = quietCommand(async (turn, batch: StoredBatch, part: Change[], isLast: boolean) => {
-  const { name, size, uploaded, deviceId } = batch;
-  const closedDrafts = await closeOvertakenDrafts(turn, part);
-  const { stored, latest } = await keepWinners(turn, part);
-  await reopenQuestions(turn, stored);
-  const isOwn = deviceId === turn.deviceId;
-  await putSyncFile(turn.sql, { name, size, isOwn, isUploaded: uploaded, isApplied: isLast });
-  await addCopies(turn.sql, name, latest.map(addressOf));
-  return closedDrafts || stored.length > 0;
-});
+/** Merges one chunk of `batch` in one transaction. Returns whether student data changed. */
+const mergeChunk = quietCommand(
+  async (context, batch: StoredBatch, chunk: Change[], isLastChunk: boolean) => {
+    const { name, size, uploaded, deviceId } = batch;
+    const hasRecordedDrafts = await recordConflictingDrafts(context, chunk);
+    const { storedChanges, currentChanges } = await mergeChanges(context, chunk);
+    await reconcileDrafts(context, storedChanges);
+    const isOwn = deviceId === context.deviceId;
+    await putSyncFile(context.sql, { name, size, isOwn, isUploaded: uploaded, isApplied: isLastChunk });
+    await addRowCopies(context.sql, name, currentChanges.map(getRowRef));
+    return hasRecordedDrafts || storedChanges.length > 0;
+  },
+);
 
-/** Merges every batch that is new here. Resolves to how many have yet to be downloaded. */
-export async function receiveWork(study: Study, store: BatchStore): Promise<number> {
+/** Merges every batch that is not applied yet. Returns the number of files that are not downloaded yet. */
+export async function mergeNewBatches(
+  study: Study,
+  store: BatchStore,
+  onDataChanged: () => void,
+): Promise<number> {
   const files = await study.database.read(listSyncFiles);
-  const applied = new Set(files.flatMap((file) => (file.isApplied ? file.name : [])));
-  let hasChanged = false;
-  try {
-    return await store.pull(applied, async (batch) => {
-      const parts = chunked(batch.changes, ROWS_PER_TURN);
-      for (const part of parts) {
-        if (await mergePart(study, batch, part, part === parts.at(-1))) hasChanged = true;
-      }
-    });
-  } finally {
-    if (hasChanged) await refreshScreens(study);
-  }
+  const appliedNames = new Set(files.filter((file) => file.isApplied).map((file) => file.name));
+  return store.pull(appliedNames, async (batch) => {
+    const chunks = chunked(batch.changes, MAX_ROWS_PER_TRANSACTION);
+    for (const chunk of chunks) {
+      if (await mergeChunk(study, batch, chunk, chunk === chunks.at(-1))) onDataChanged();
+    }
+  });
 }

@@ -3,24 +3,24 @@ import { outranks } from "@/rules/stamps";
 import type { Attempt } from "@/storage/schema";
 import type { Change } from "@/storage/sync-rows";
 
-const STATES: Attempt["state"][] = ["in_progress", "abandoned", "finished"];
+const STATE_ORDER: Attempt["state"][] = ["in_progress", "abandoned", "finished"];
 
-/** These change on a device without making a new version of the row. */
+/** Fields that a device updates locally without creating a new version of the row. */
 const LOCAL_FIELDS = new Set(["position", "correct", "topicId"]);
 
-/** How far an attempt has come. No change lowers this, whatever the clock says. */
-export const progressOf = (attempt: Attempt): number[] => [
-  STATES.indexOf(attempt.state),
+/** Returns a tuple that never decreases while an attempt advances, regardless of the clock. */
+export const getAttemptProgress = (attempt: Attempt): number[] => [
+  STATE_ORDER.indexOf(attempt.state),
   attempt.currentSection,
   attempt.sectionDeadlines.length,
   checksEachQuestion(attempt.kind) ? attempt.position : 0,
 ];
 
-/** Compared from the left, before any stamp; higher wins. */
-function meritsOf({ table, row }: Change): number[] {
+/** Returns a tuple that is compared before `updatedAt`. The higher tuple wins. */
+function getPriority({ table, row }: Change): number[] {
   switch (table) {
     case "attempts":
-      return progressOf(row);
+      return getAttemptProgress(row);
     case "responses":
       return [Number(row.choice !== null), Number(row.reached), -row.answeredAt];
     case "drawings":
@@ -29,30 +29,44 @@ function meritsOf({ table, row }: Change): number[] {
       return [-row.firstSeenAt];
     case "lessonsDone":
       return [-row.doneAt];
-    default:
+    case "cardReviews":
+      return [-row.reviewedAt];
+    case "essays":
+      return [-row.finishedAt];
+    // Last-write-wins tables.
+    case "profiles":
+    case "plans":
+    case "planItems":
+    case "mistakeTags":
+    case "settings":
+    case "highlights":
+    case "essayChecklists":
       return [];
   }
 }
 
-function byMerit(a: Change, b: Change): number {
-  const theirs = meritsOf(b);
-  return meritsOf(a).reduce((lead, merit, at) => lead || merit - (theirs[at] ?? 0), 0);
-}
+/** Compares two tuples of equal length lexicographically. */
+export const compareTuples = (a: number[], b: number[]): number =>
+  a.map((value, index) => value - (b[index] ?? 0)).find((difference) => difference !== 0) ?? 0;
 
-const byStamp = ({ row: a }: Change, { row: b }: Change): number =>
+const compareStamps = ({ row: a }: Change, { row: b }: Change): number =>
   "deviceId" in a && "deviceId" in b ? Number(outranks(a, b)) - Number(outranks(b, a)) : 0;
 
-function byText(a: Change, b: Change): number {
-  // A list of fields also fixes their order, at every depth.
-  const nested = a.table === "attempts" ? a.row.sections.flatMap(Object.keys) : [];
-  const fields = [...Object.keys(a.row), ...nested].filter((field) => !LOCAL_FIELDS.has(field)).sort();
-  const [ours, theirs] = [JSON.stringify(a.row, fields), JSON.stringify(b.row, fields)];
-  return Number(ours > theirs) - Number(ours < theirs);
+function serializeCanonically({ table, row }: Change): string {
+  const nestedFields = table === "attempts" ? row.sections.flatMap(Object.keys) : [];
+  const fields = [...Object.keys(row), ...nestedFields].filter((field) => !LOCAL_FIELDS.has(field));
+  // An array replacer selects the keys and fixes their order at every depth.
+  return JSON.stringify(row, fields.sort());
+}
+
+function compareContent(a: Change, b: Change): number {
+  const [textA, textB] = [serializeCanonically(a), serializeCanonically(b)];
+  return Number(textA > textB) - Number(textA < textB);
 }
 
 /**
- * Orders two versions of one row: positive when the first wins, and zero only when they are the same.
- * Keeping the winner is what lets merges be repeated and reordered.
+ * A total order on the versions of one row: positive when `a` wins, zero only when they are equal.
+ * Keeping the maximum makes merging idempotent and commutative.
  */
 export const compareVersions = (a: Change, b: Change): number =>
-  byMerit(a, b) || byStamp(a, b) || byText(a, b);
+  compareTuples(getPriority(a), getPriority(b)) || compareStamps(a, b) || compareContent(a, b);

@@ -1,42 +1,41 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Sql } from "@/storage/database";
-import { queueAllAfresh } from "@/storage/erase";
-import { listSyncFiles } from "@/storage/sync-files";
+import { enqueueAllRows, listSyncFiles } from "@/storage/sync-files";
 import { listMarkers } from "@/storage/sync-markers";
 import { hasQueuedRows } from "@/storage/sync-rows";
-import { readSyncSettings, saveLastSync, saveSyncAccount, saveSyncSwitch } from "@/storage/sync-settings";
+import { readSyncSettings, saveLastSyncAt, saveSyncAccount, saveSyncEnabled } from "@/storage/sync-settings";
 import type { Study } from "@/study/study";
+import { makeCloudCancellable, makeDatabaseCancellable } from "./cancellation";
+import type { RejectionCache } from "./cloud-session";
 import type { CloudFolder } from "./cloud/cloud-folder";
-import { eraseHere, meetErasures, settleAsAnswered } from "./erasure";
-import { guardDatabase, guardFolder } from "./guards";
-import { loadRound } from "./lazy-round";
-import type { Rejects } from "./folder-visit";
-import type { RoundOutcome } from "./round";
+import type { CycleResult } from "./cycle";
+import { loadCycleModule, loadErasureModule } from "./lazy-modules";
+import { notifyListeners, writeWithoutNotifying } from "./transactions";
 
 export interface SyncStatus {
   phase: "deviceOnly" | "off" | "syncing" | "waiting" | "upToDate" | "accountChanged" | "erasedElsewhere";
   lastSyncAt: number | null;
-  /** Files that could not be used. */
+  /** The number of cloud files that are malformed, oversized or in a newer format. */
   rejectedFileCount: number;
-  /** In "erasedElsewhere": responses made here that the deleting device never had. */
+  /** In "erasedElsewhere": the local answers, essays and card reviews that the deleting device never had. */
   unsyncedItemCount: number;
-  /** The folder can be connected, and has no account yet. */
+  /** The service supports `connect` and has no account yet. */
   canConnect: boolean;
 }
 
 export interface Sync {
   service: CloudFolder["service"];
   status: StoreApi<SyncStatus>;
-  /** Pulls, merges and pushes. Never rejects; calls that overlap share one more round. */
+  /** Pulls, merges and pushes. Never rejects. Calls made during a cycle share one further cycle. */
   run(): Promise<void>;
   hasPendingUploads(): Promise<boolean>;
-  setEnabled(on: boolean): Promise<void>;
+  setEnabled(isEnabled: boolean): Promise<void>;
   connect(): Promise<void>;
-  /** The student's yes in "accountChanged". */
+  /** In "accountChanged": merges the local data with the new account. */
   joinNewAccount(): Promise<void>;
-  /** The student's answer in "erasedElsewhere". */
+  /** In "erasedElsewhere": applies the deletion, and keeps or discards the unsynced items. */
   resolveErase(keepNewWork: boolean): Promise<void>;
-  /** "Delete all my data". Resolves once this device is clear; the cloud follows now or at the next connection. */
+  /** Resolves when the local data is erased. The cloud data is erased by the next successful cycle. */
   eraseEverything(): Promise<void>;
 }
 
@@ -44,13 +43,19 @@ async function hasPendingUploads(sql: Sql): Promise<boolean> {
   const { account } = await readSyncSettings(sql);
   return (
     (await hasQueuedRows(sql)) ||
-    (await listSyncFiles(sql)).some((file) => !file.isUploaded && !file.isSpent) ||
+    (await listSyncFiles(sql)).some((file) => !file.isUploaded && !file.isSuperseded) ||
     (account !== null && (await listMarkers(sql, account)).some((marker) => !marker.isUploaded))
   );
 }
 
-export function createSync(study: Study, folder: CloudFolder): Sync {
-  const { database, clock } = study;
+async function linkNewAccount(sql: Sql, account: string | null): Promise<void> {
+  if (account === null || account === (await readSyncSettings(sql)).account) return;
+  await saveSyncAccount(sql, account);
+  await saveLastSyncAt(sql, null);
+  await enqueueAllRows(sql);
+}
+
+export function createSync(study: Study, cloudFolder: CloudFolder): Sync {
   const status = createStore<SyncStatus>(() => ({
     phase: "deviceOnly",
     lastSyncAt: null,
@@ -58,99 +63,110 @@ export function createSync(study: Study, folder: CloudFolder): Sync {
     unsyncedItemCount: 0,
     canConnect: false,
   }));
-  const rejects: Rejects = new Map();
-  let choicesMade = 0;
-  let lastRound = Promise.resolve();
-  let isRoundQueued = false;
+  const rejectionCache: RejectionCache = new Map();
+  /** Incremented to cancel the running cycle. */
+  let generation = 0;
+  let lastCycle = Promise.resolve();
+  let isCycleQueued = false;
 
-  async function attemptRound(ensureCurrent: () => void): Promise<RoundOutcome> {
-    const guarded = { ...study, database: guardDatabase(database, ensureCurrent) };
-    const settings = await guarded.database.read(readSyncSettings);
+  async function syncIfAllowed(
+    throwIfCancelled: () => void,
+    onDataChanged: () => void,
+  ): Promise<CycleResult> {
+    const database = makeDatabaseCancellable(study.database, throwIfCancelled);
+    const settings = await database.read(readSyncSettings);
     status.setState({ lastSyncAt: settings.lastSyncAt });
     if (!settings.isEnabled) return { phase: "off" };
 
-    const account = await folder.account();
-    status.setState({ canConnect: account === null && folder.connect !== undefined });
+    const account = await cloudFolder.account();
+    status.setState({ canConnect: account === null && cloudFolder.connect !== undefined });
     if (account === null) return { phase: "deviceOnly" };
     if (settings.account === null)
-      await database.write((sql) => saveSyncAccount(sql, account), { quiet: true });
+      await writeWithoutNotifying(database, (sql) => saveSyncAccount(sql, account));
     else if (settings.account !== account) return { phase: "accountChanged" };
 
-    // A question that is still open needs no connection to be asked again.
-    const unsyncedItemCount = await meetErasures(guarded, account);
+    // A stored marker that still needs a decision is reported without a network request.
+    const cancellableStudy = { ...study, database };
+    const { tryApplyPendingMarkers } = loadErasureModule();
+    const unsyncedItemCount = await tryApplyPendingMarkers(cancellableStudy, account, onDataChanged);
     if (unsyncedItemCount > 0) return { phase: "erasedElsewhere", unsyncedItemCount };
 
     status.setState({ phase: "syncing", unsyncedItemCount: 0 });
-    const guardedFolder = guardFolder(folder, async () => {
-      const isSameAccount = (await folder.account()) === account;
-      ensureCurrent();
-      if (isSameAccount) return;
-      void run();
-      throw new Error("The cloud account has changed.");
+    const cancellableCloud = makeCloudCancellable(cloudFolder, async () => {
+      const currentAccount = await cloudFolder.account();
+      throwIfCancelled();
+      if (currentAccount === account) return;
+      void scheduleCycle();
+      throw new Error("Sync cycle cancelled: the cloud account changed.");
     });
-    const outcome = await loadRound().runRound(guarded, guardedFolder, account, rejects);
-    if (outcome.phase !== "upToDate") return outcome;
-    const lastSyncAt = clock.now();
-    await guarded.database.write((sql) => saveLastSync(sql, lastSyncAt), { quiet: true });
-    return { ...outcome, lastSyncAt };
+    const result = await loadCycleModule().runSyncCycle({
+      study: cancellableStudy,
+      cloudFolder: cancellableCloud,
+      account,
+      rejectionCache,
+      onDataChanged,
+    });
+    if (result.phase !== "upToDate") return result;
+    const lastSyncAt = study.clock.now();
+    await writeWithoutNotifying(database, (sql) => saveLastSyncAt(sql, lastSyncAt));
+    return { ...result, lastSyncAt };
   }
 
-  async function takeRound() {
-    isRoundQueued = false;
-    const choicesAtStart = choicesMade;
-    const isCurrent = () => choicesMade === choicesAtStart;
-    const outcome = await attemptRound(() => {
-      if (!isCurrent()) throw new Error("A choice of the student's has overtaken this round.");
-    }).catch((): RoundOutcome => ({ phase: "deviceOnly" }));
-    if (isCurrent()) status.setState({ unsyncedItemCount: 0, ...outcome });
+  async function runQueuedCycle(): Promise<void> {
+    isCycleQueued = false;
+    const startGeneration = generation;
+    let hasDataChanged = false;
+    const throwIfCancelled = () => {
+      if (generation !== startGeneration) throw new Error("Sync cycle cancelled by a user action.");
+    };
+    const onDataChanged = () => {
+      hasDataChanged = true;
+    };
+    const result = await syncIfAllowed(throwIfCancelled, onDataChanged).catch((): CycleResult => ({
+      phase: "deviceOnly",
+    }));
+    if (generation === startGeneration) status.setState({ unsyncedItemCount: 0, ...result });
+    if (hasDataChanged) await notifyListeners(study.database);
   }
 
-  function run() {
-    // A status listener that throws must not end every later round.
-    if (!isRoundQueued) lastRound = lastRound.then(takeRound).catch(() => undefined);
-    isRoundQueued = true;
-    return lastRound;
+  function scheduleCycle(): Promise<void> {
+    // A listener that throws must not reject the chain, which would skip every later cycle.
+    if (!isCycleQueued) lastCycle = lastCycle.then(runQueuedCycle).catch(() => undefined);
+    isCycleQueued = true;
+    return lastCycle;
   }
 
-  /** A choice ends the round under way and starts another, without waiting on the network for either. */
-  async function choose(save: () => Promise<void>) {
-    choicesMade += 1;
+  /** Cancels the running cycle, saves the action and schedules a new cycle, without waiting for the network. */
+  async function applyUserAction(saveAction: () => Promise<void>): Promise<void> {
+    generation += 1;
     try {
-      await save();
-      const { isEnabled, lastSyncAt } = await database.read(readSyncSettings);
-      status.setState({
-        phase: isEnabled ? "syncing" : "off",
-        lastSyncAt,
-        unsyncedItemCount: 0,
-        rejectedFileCount: 0,
-      });
+      await saveAction();
+      const { isEnabled, lastSyncAt } = await study.database.read(readSyncSettings);
+      const phase = isEnabled ? "syncing" : "off";
+      status.setState({ phase, lastSyncAt, unsyncedItemCount: 0, rejectedFileCount: 0 });
     } finally {
-      void run();
+      void scheduleCycle();
     }
   }
 
   return {
-    service: folder.service,
+    service: cloudFolder.service,
     status,
-    run,
-    hasPendingUploads: () => database.read(hasPendingUploads),
-    setEnabled: (on) => choose(() => database.write((sql) => saveSyncSwitch(sql, on))),
-    resolveErase: (keepNewWork) => choose(() => settleAsAnswered(study, keepNewWork)),
-    eraseEverything: () => choose(() => eraseHere(study)),
+    run: scheduleCycle,
+    hasPendingUploads: () => study.database.read(hasPendingUploads),
+    setEnabled: (isEnabled) =>
+      applyUserAction(() => study.database.write((sql) => saveSyncEnabled(sql, isEnabled))),
+    resolveErase: (keepNewWork) =>
+      applyUserAction(() => loadErasureModule().resolvePendingMarkers(study, keepNewWork)),
+    eraseEverything: () => applyUserAction(() => loadErasureModule().eraseLocalData(study)),
 
     async connect() {
-      if (await folder.connect?.()) void run();
+      if (await cloudFolder.connect?.()) void scheduleCycle();
     },
 
     async joinNewAccount() {
-      const account = await folder.account();
-      const join = async (sql: Sql) => {
-        if (account === null || account === (await readSyncSettings(sql)).account) return;
-        await saveSyncAccount(sql, account);
-        await saveLastSync(sql, null);
-        await queueAllAfresh(sql);
-      };
-      await choose(() => database.write(join));
+      const account = await cloudFolder.account();
+      await applyUserAction(() => study.database.write((sql) => linkNewAccount(sql, account)));
     },
   };
 }

@@ -28,7 +28,7 @@ CREATE TABLE `cardReviews` (
 	`reviewedOn` text NOT NULL
 );
 
-CREATE TABLE `deviceFacts` (
+CREATE TABLE `deviceMetadata` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
 );
