@@ -6,19 +6,21 @@ import { markdownFiles, readSources } from "./parse/read-sources";
 import { problemAt, reportProblems, type Problem } from "./problem";
 import { duplicateIdProblems } from "./rules/clones";
 import { shapeFaults } from "./rules/shape";
-import type { LessonFile, QuestionFile, Sources } from "./source";
+import { getStudyItems, type LessonFile, type QuestionFile, type Sources } from "./source";
 
 export const shardIdOf = ({ file }: QuestionFile): string => file.replace(/\.md$/, "").split(path.sep).slice(-3).join("-");
 
-const teachingRank = ({ skillId }: LessonFile) => (skillId ? SKILL_IDS.indexOf(skillId) : -1);
+const LESSON_ORDER = ["strategy", ...SKILL_IDS, "writing"];
+
+const getLessonRank = ({ skillId, groupId }: LessonFile): number => LESSON_ORDER.indexOf(skillId ?? groupId);
 
 /** Reads content with its choices in the order that students see, and its lessons in teaching order. */
 export function loadBank(paths = [CONTENT_ROOT], lock: Ledger = readLedger("lock")): Sources & { problems: Problem[] } {
   const bank = readSources(markdownFiles(paths));
   const questions = bank.questionFiles.flatMap((file) => file.questions);
   for (const question of questions) question.choices = orderedChoices(question, lock[question.id]);
-  bank.lessons.sort((a, b) => teachingRank(a) - teachingRank(b));
-  bank.problems.push(...duplicateIdProblems(questions));
+  bank.lessons.sort((a, b) => getLessonRank(a) - getLessonRank(b));
+  bank.problems.push(...duplicateIdProblems([...questions, ...getStudyItems(bank)]));
   return bank;
 }
 

@@ -5,7 +5,7 @@ import { balanceProblems, balanceSummary } from "./rules/balance";
 import { cloneProblems } from "./rules/clones";
 import { fileProblems } from "./rules/file-rules";
 import { formProblems } from "./rules/forms";
-import { lockProblems, solveProblems } from "./rules/ledgers";
+import { findSolveProblems, lockProblems } from "./rules/ledgers";
 import { liveQuestions } from "./source";
 
 async function checkContent(paths: string[]) {
@@ -20,13 +20,15 @@ async function checkContent(paths: string[]) {
       ...cloneProblems(questions),
       ...formProblems(questionFiles),
       ...lockProblems(questionFiles.flatMap((file) => file.questions), readLedger("lock")),
-      ...solveProblems(questions, readLedger("solves")),
+      ...findSolveProblems(bank, readLedger("solves")),
     );
   }
   if (!reportProblems(problems)) process.exitCode = 1;
   const passages = questionFiles.filter((file) => file.passage).length;
+  const cardCount = bank.cardFiles.flatMap((file) => file.cards).length;
+  const promptPairCount = bank.promptFiles.flatMap((file) => file.pairs).length;
   for (const line of balanceSummary(questions)) console.log(line);
-  console.log(`${questions.length} questions, ${passages} passages, ${lessons.length} lessons, ${problems.length} problems`);
+  console.log(`${questions.length} questions, ${passages} passages, ${lessons.length} lessons, ${cardCount} cards, ${promptPairCount} prompt pairs, ${problems.length} problems`);
 }
 
 void checkContent(process.argv.slice(2));

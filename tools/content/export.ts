@@ -1,5 +1,6 @@
 import { parseArgs } from "node:util";
 import { sectionOfSkill, SKILLS, TOPIC_IDS, TOPICS } from "@/catalog/topics";
+import type { WorkedExample } from "@/catalog/types";
 import { loadSoundBank, shardIdOf } from "./bank";
 import { assembleForms } from "./forms";
 import { plainBlocks, plainSpans } from "./plain-text";
@@ -39,10 +40,16 @@ const passages = bank.questionFiles.flatMap((file) =>
     : [],
 );
 
-const lessons = bank.lessons.map(({ id, topicId, skillId, levels, title, body, examples, free }) => ({
-  id, topicId, skillId, levels, title, free,
+function formatExample({ problem, steps, answer }: WorkedExample): string {
+  if (blind) return plainBlocks(problem);
+  return [plainBlocks(problem), ...steps.map(plainSpans), `Answer: ${plainSpans(answer)}`].join("\n");
+}
+
+const lessons = bank.lessons.map(({ id, groupId, skillId, levels, title, body, examples, recap, free }) => ({
+  id, groupId, topicId: skillId && SKILLS[skillId].topicId, skillId, levels, title, free,
   body: plainBlocks(body),
-  examples: examples.map(({ problem, steps }) => [plainBlocks(problem), ...steps.map(plainSpans)].join("\n")),
+  examples: examples.map(formatExample),
+  ...(!blind && { recap: plainBlocks(recap) }),
 }));
 
 const topics = TOPIC_IDS.map((id) => ({ id, ...TOPICS[id] }));

@@ -2,11 +2,8 @@ import path from "node:path";
 import { sectionOfSkill, SKILL_IDS, SKILLS } from "@/catalog/topics";
 import type { TestForm } from "@/catalog/types";
 import { chunked, groupBy } from "@/rules/collections";
-import { EXAM_LEVELS, type ExamLevel, type FormSection, type SectionKind } from "@/rules/exam";
+import { EXAM_LEVELS, SECONDS_PER_QUESTION, type ExamLevel, type FormSection, type SectionKind } from "@/rules/exam";
 import { liveQuestions, type QuestionFile } from "./source";
-
-/** The exam's pace: 25 questions in 30 minutes, 40 in 40, and 60 in 30. */
-const SECONDS_A_QUESTION: Record<SectionKind, number> = { quant: 72, reading: 60, verbal: 30 };
 
 const SECTION_FILES: [SectionKind, RegExp][] = [
   ["quant", /^quant-1$/],
@@ -23,7 +20,7 @@ const nameOf = ({ file }: QuestionFile) => path.basename(file, ".md");
 function sectionOf(section: SectionKind, files: QuestionFile[]): FormSection {
   const synonymsFirst = [...files].sort((a, b) => Number(nameOf(a) === "analogies") - Number(nameOf(b) === "analogies"));
   const questionIds = liveQuestions(synonymsFirst).map((question) => question.id);
-  return { section, questionIds, minutes: Math.ceil((questionIds.length * SECONDS_A_QUESTION[section]) / 60) };
+  return { section, questionIds, minutes: Math.ceil((questionIds.length * SECONDS_PER_QUESTION[section]) / 60) };
 }
 
 function drillsOf(level: ExamLevel, files: QuestionFile[]): TestForm[] {

@@ -14,6 +14,9 @@ function plainBlock(block: Block): string {
 
 export const plainBlocks = (blocks: RichText): string => blocks.map(plainBlock).join("\n\n");
 
+/** A figure's own data goes with its description, so that a solver can see them disagree. */
+export const formatForSolver = (block: Block): string => (block.kind === "figure" ? `[figure: ${JSON.stringify(block.figure)}]` : plainBlock(block));
+
 /** Every run of spans in the blocks: paragraphs, verse lines, list items and table cells. */
 export function linesOf(blocks: RichText): Span[][] {
   return blocks.flatMap((block) => {

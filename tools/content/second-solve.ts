@@ -1,7 +1,8 @@
 import { CHOICE_LETTERS } from "@/rules/exam";
+import { formatExampleKey, getExampleDigest, getExampleTicket, matchesExampleAnswer } from "./example-solve";
 import type { Ledger } from "./ledgers";
-import { digest, linesOf, plainBlocks, plainSpans } from "./plain-text";
-import { keyIndexOf, type SourcePassage, type SourceQuestion } from "./source";
+import { digest, formatForSolver, linesOf, plainSpans } from "./plain-text";
+import { keyIndexOf, type IdentifiedSource, type SourceExample, type SourcePassage, type SourceQuestion } from "./source";
 
 function passageSheet({ title, body, genre }: SourcePassage): string {
   let number = 0;
@@ -10,9 +11,7 @@ function passageSheet({ title, body, genre }: SourcePassage): string {
 }
 
 function questionSheet({ stem, choices }: SourceQuestion): string {
-  // The drawing's own data goes with its description, so that a solver can see them disagree.
-  const shown = stem.map((block) => (block.kind === "figure" ? `[figure: ${JSON.stringify(block.figure)}]` : plainBlocks([block])));
-  return [...shown, ...choices.map((choice, at) => `${CHOICE_LETTERS[at]}) ${plainSpans(choice.spans)}`)].join("\n");
+  return [...stem.map(formatForSolver), ...choices.map((choice, at) => `${CHOICE_LETTERS[at]}) ${plainSpans(choice.spans)}`)].join("\n");
 }
 
 const seenDigest = (question: SourceQuestion) => digest([question.passage && passageSheet(question.passage), questionSheet(question)], 12);
@@ -34,18 +33,48 @@ export function blindSheet(questions: SourceQuestion[], { hidePassages = false }
     .join("\n\n");
 }
 
-/** Each line is a ticket and a letter. Anything after the letter is a doubt, and counts as a disagreement. */
-export function compareAnswers(questions: SourceQuestion[], answers: string) {
-  const byTicket = new Map(questions.map((question) => [ticketOf(question), question]));
+/** A question or a lesson example, reduced to what judging a solver's response needs. */
+interface SolveTarget {
+  source: IdentifiedSource;
+  ticket: string;
+  ledgerDigest: string;
+  key: string;
+  isAgreement: (response: string) => boolean;
+}
+
+function createQuestionTarget(question: SourceQuestion): SolveTarget {
+  const key = CHOICE_LETTERS[keyIndexOf(question)] ?? "";
+  return { source: question, ticket: ticketOf(question), ledgerDigest: solveDigest(question), key, isAgreement: (response) => response === key };
+}
+
+const createExampleTarget = (example: SourceExample): SolveTarget => ({
+  source: example,
+  ticket: getExampleTicket(example),
+  ledgerDigest: getExampleDigest(example),
+  key: formatExampleKey(example),
+  isAgreement: (response) => !response.includes(" | ") && matchesExampleAnswer(example, response),
+});
+
+/**
+ * Each line of `answers` is a ticket and a response. A doubt counts as a disagreement: any text after a
+ * question's letter, or after " | " for an example.
+ */
+export function compareAnswers(questions: SourceQuestion[], examples: SourceExample[], answers: string) {
+  const targets = [...questions.map(createQuestionTarget), ...examples.map(createExampleTarget)];
+  const targetsByTicket = new Map(targets.map((target) => [target.ticket, target]));
   const agreed: Ledger = {};
   const disputes: string[] = [];
-  for (const line of answers.split("\n").filter((text) => text.trim())) {
-    const [ticket = "", letter, ...doubt] = line.trim().split(/\s+/);
-    const question = byTicket.get(ticket);
-    const key = question && CHOICE_LETTERS[keyIndexOf(question)];
-    if (!question) disputes.push(`${ticket} matches no question as it now stands`);
-    else if (letter === key && doubt.length === 0) agreed[question.id] = solveDigest(question);
-    else disputes.push(`${question.file}:${question.line} second-solve ${question.id}: key ${key}, solver ${[letter, ...doubt].join(" ")}`);
+  for (const answerLine of answers.split("\n").filter((text) => text.trim())) {
+    const [ticket = "", ...responseWords] = answerLine.trim().split(/\s+/);
+    const response = responseWords.join(" ");
+    const target = targetsByTicket.get(ticket);
+    if (!target) {
+      disputes.push(`${ticket} matches no question or example as it now stands`);
+      continue;
+    }
+    const { file, line, id } = target.source;
+    if (target.isAgreement(response)) agreed[id] = target.ledgerDigest;
+    else disputes.push(`${file}:${line} second-solve ${id}: key ${target.key}, solver ${response}`);
   }
   return { agreed, disputes };
 }

@@ -2,8 +2,9 @@ import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { seededChance, shuffled } from "@/rules/chance";
 import { loadSoundBank } from "./bank";
+import { formatBlindExample } from "./example-solve";
 import { readLedger, writeLedger } from "./ledgers";
-import { isSolved } from "./rules/ledgers";
+import { isExampleSolved, isSolved } from "./rules/ledgers";
 import { blindSheet, compareAnswers } from "./second-solve";
 import { liveQuestions } from "./source";
 
@@ -14,10 +15,12 @@ const { values, positionals } = parseArgs({
   options: { answers: { type: "string" }, "hide-passages": { type: "string" } },
 });
 const { answers, "hide-passages": sampleSeed } = values;
-const questions = liveQuestions(loadSoundBank(positionals.length > 0 ? positionals : undefined).questionFiles);
+const bank = loadSoundBank(positionals.length > 0 ? positionals : undefined);
+const questions = liveQuestions(bank.questionFiles);
+const examples = bank.lessons.flatMap((lesson) => lesson.examples);
 
 if (answers) {
-  const { agreed, disputes } = compareAnswers(questions, readFileSync(answers, "utf8"));
+  const { agreed, disputes } = compareAnswers(questions, examples, readFileSync(answers, "utf8"));
   // Answers given without the passage measure guessing; they confirm no key.
   if (!sampleSeed) writeLedger("solves", { ...readLedger("solves"), ...agreed });
   console.log([...disputes, `${Object.keys(agreed).length} agree with the key, ${disputes.length} do not.`].join("\n"));
@@ -28,5 +31,7 @@ if (answers) {
   console.log(blindSheet(sample.slice(0, HIDDEN_SAMPLE_SIZE), { hidePassages: true }));
 } else {
   const solves = readLedger("solves");
-  console.log(blindSheet(questions.filter((question) => !isSolved(question, solves))));
+  const questionSheet = blindSheet(questions.filter((question) => !isSolved(question, solves)));
+  const exampleSheets = examples.filter((example) => !isExampleSolved(example, solves)).map(formatBlindExample);
+  console.log([questionSheet, ...exampleSheets].join("\n\n").trim());
 }

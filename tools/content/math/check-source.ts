@@ -25,7 +25,7 @@ function partOf(spans: Span[], part: string | undefined, reference: string): str
 }
 
 /** Replaces each reference in a check with the mathjs source of what the question shows there. */
-export function checkSource({ stem }: SourceQuestion, check: string, choice: Span[]): string {
+export function checkSource({ stem }: Pick<SourceQuestion, "stem">, check: string, choice: Span[]): string {
   const formulas = linesOf(stem.filter((block) => block.kind !== "table")).flat().filter(isMath);
   const values = stem.flatMap((block) => (block.kind === "figure" ? figureValues(block.figure) : []));
   const rows = stem.find((block) => block.kind === "table")?.rows ?? [];

@@ -1,4 +1,4 @@
-import type { List, ListItem, Nodes, PhrasingContent, RootContent } from "mdast";
+import type { List, ListItem, Nodes, Paragraph, PhrasingContent, RootContent, TableCell } from "mdast";
 import { toString } from "mdast-util-to-string";
 import remarkFrontmatter from "remark-frontmatter";
 import remarkGfm from "remark-gfm";
@@ -59,6 +59,12 @@ export function spansOf(nodes: PhrasingContent[]): Span[] {
     }
     return { kind: node.type === "strong" ? "bold" : "italic", text };
   });
+}
+
+export function parsePlainText(parent: Paragraph | TableCell): string {
+  const markup = parent.children.find((child) => child.type !== "text");
+  if (markup) throw new SourceError(lineOf(markup), `expected plain text, but found Markdown of the kind "${markup.type}"`);
+  return curlQuotes(toString(parent).replace(/\s+/g, " ").trim(), "");
 }
 
 /** The text of a list item or quote that is one paragraph and nothing more. */

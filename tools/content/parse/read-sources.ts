@@ -2,8 +2,10 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { messageOf, SourceError, type Problem } from "../problem";
 import type { Sources } from "../source";
+import { parseCardFile } from "./card-file";
 import { parseLessonFile } from "./lesson-file";
 import { parseMarkdown } from "./markdown";
+import { parsePromptFile } from "./prompt-file";
 import { parseQuestionFile } from "./question-file";
 
 const MAX_FILE_BYTES = 1_000_000;
@@ -29,7 +31,7 @@ function readText(file: string): string {
 }
 
 export function readSources(files: string[]): Sources & { problems: Problem[] } {
-  const sources: Sources = { questionFiles: [], lessons: [] };
+  const sources: Sources = { questionFiles: [], lessons: [], cardFiles: [], promptFiles: [] };
   const problems: Problem[] = [];
   for (const file of files) {
     const onError = (error: unknown) =>
@@ -39,6 +41,8 @@ export function readSources(files: string[]): Sources & { problems: Problem[] } 
       const [front, ...nodes] = parseMarkdown(text);
       if (front?.type !== "yaml") throw new SourceError(1, 'the first line must open front matter with "---"');
       if (/^title:/m.test(front.value)) sources.lessons.push({ ...parseLessonFile(file, front, nodes), text });
+      else if (/^cards:/m.test(front.value)) sources.cardFiles.push({ ...parseCardFile(file, front, nodes), text });
+      else if (/^prompts:/m.test(front.value)) sources.promptFiles.push({ ...parsePromptFile(file, front, nodes), text });
       else sources.questionFiles.push({ ...parseQuestionFile(file, front, nodes, onError), text });
     } catch (error) {
       onError(error);

@@ -2,7 +2,7 @@ import { sectionOfSkill, SKILLS } from "@/catalog/topics";
 import { groupBy } from "@/rules/collections";
 import { plainBlocks, plainSpans, wordsOf } from "../plain-text";
 import { problemAt, type Problem } from "../problem";
-import type { SourceQuestion } from "../source";
+import type { IdentifiedSource, SourceQuestion } from "../source";
 
 const ALIKE_TRIPLES = 0.6;
 const MOST_ALIKE_STEMS = 0.05;
@@ -55,7 +55,7 @@ export const cloneProblems = (questions: SourceQuestion[]): Problem[] => [
   ...repeats(questions, MOST_USES_OF_A_SENTENCE, sentences),
 ];
 
-export const duplicateIdProblems = (questions: SourceQuestion[]): Problem[] =>
-  [...groupBy(questions, (question) => question.id).values()].flatMap(([first, ...others]) =>
-    others.map((question) => problemAt(question, "shape", `${question.id} is already used at ${first?.file}:${first?.line}`)),
+export const duplicateIdProblems = (items: IdentifiedSource[]): Problem[] =>
+  [...groupBy(items, (item) => item.id).values()].flatMap(([first, ...others]) =>
+    others.map((item) => problemAt(item, "shape", `${item.id} is already used at ${first?.file}:${first?.line}`)),
   );

@@ -5,14 +5,16 @@ import { isMath, plainSpans } from "../plain-text";
 import { messageOf } from "../problem";
 import type { SourceChoice, SourceQuestion } from "../source";
 
-function samplesFor({ choices }: SourceQuestion): Sample[] {
+type CheckedQuestion = Pick<SourceQuestion, "stem" | "choices" | "check">;
+
+function samplesFor({ choices }: CheckedQuestion): Sample[] {
   const comparisons = choices.flatMap((choice) => choice.spans.filter(isMath)).filter((span) => span.nodes.some(isComparison));
   const sides = comparisons.flatMap((span) => splitAt(span.nodes, isComparison));
   const boundaries = sides.flatMap((side) => orNoValue(() => numberOf(expressionOf(side))) ?? []);
   return comparisons.length > 0 ? [...ALGEBRA_SAMPLES, ...boundarySamples(boundaries)] : ALGEBRA_SAMPLES;
 }
 
-function judge(question: SourceQuestion, check: string): { passes: (choice: SourceChoice) => boolean; result: string } {
+function judge(question: CheckedQuestion, check: string): { passes: (choice: SourceChoice) => boolean; result: string } {
   const samples = samplesFor(question);
   if (testsEachChoice(check)) {
     return {
@@ -27,7 +29,7 @@ function judge(question: SourceQuestion, check: string): { passes: (choice: Sour
   };
 }
 
-export function computedKeyFaults(question: SourceQuestion): string[] {
+export function computedKeyFaults(question: CheckedQuestion): string[] {
   const { check, choices } = question;
   if (check === null) return [];
   const restatesKey = !testsEachChoice(check) || /^choice\s*==\s*("[^"]*"|[\d\s./()-]+)$/.test(check);

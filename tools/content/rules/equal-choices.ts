@@ -17,7 +17,7 @@ function valuesOf({ spans }: SourceChoice): unknown[] | null {
   return values?.flat().some((value) => typeof value === "boolean") ? null : values;
 }
 
-export function equalChoiceFaults({ choices }: SourceQuestion): string[] {
+export function equalChoiceFaults({ choices }: Pick<SourceQuestion, "choices">): string[] {
   const facts = choices.map((choice) => ({ text: plainSpans(choice.spans), unit: unitOf(choice), values: valuesOf(choice) }));
   return facts.flatMap((a, at) =>
     facts

@@ -1,8 +1,9 @@
 import { orderDigest } from "../choice-order";
+import { getExampleDigest } from "../example-solve";
 import { ledgerFile, type Ledger } from "../ledgers";
 import { problemAt, type Problem } from "../problem";
 import { solveDigest } from "../second-solve";
-import type { SourceQuestion } from "../source";
+import { liveQuestions, type SourceExample, type SourceQuestion, type Sources } from "../source";
 
 /** Stored answers hold an id and a choice's position, so neither may change once released. */
 export function lockProblems(questions: SourceQuestion[], lock: Ledger): Problem[] {
@@ -25,7 +26,12 @@ export function lockProblems(questions: SourceQuestion[], lock: Ledger): Problem
 
 export const isSolved = (question: SourceQuestion, solves: Ledger): boolean => solves[question.id] === solveDigest(question);
 
-export const solveProblems = (questions: SourceQuestion[], solves: Ledger): Problem[] =>
-  questions
-    .filter((question) => !isSolved(question, solves))
-    .map((question) => problemAt(question, "second-solve", `${question.id}: no second solve agrees with it as it now stands`));
+export const isExampleSolved = (example: SourceExample, solves: Ledger): boolean => solves[example.id] === getExampleDigest(example);
+
+export function findSolveProblems({ questionFiles, lessons }: Sources, solves: Ledger): Problem[] {
+  const unsolved = [
+    ...liveQuestions(questionFiles).filter((question) => !isSolved(question, solves)),
+    ...lessons.flatMap((lesson) => lesson.examples).filter((example) => !isExampleSolved(example, solves)),
+  ];
+  return unsolved.map((item) => problemAt(item, "second-solve", `${item.id}: no second solve agrees with it as it now stands`));
+}

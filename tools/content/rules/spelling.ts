@@ -1,9 +1,9 @@
 import type { Problem } from "../problem";
-import type { LessonFile, QuestionFile } from "../source";
+import type { SourceText } from "../source";
 
 const NOT_PROSE = [/```(?:check|figure)[^]*?```/g, /`[^`\n]+`/g, /^skill:.*$/gm];
 
-export async function spellingProblems({ file, text, words }: QuestionFile | LessonFile): Promise<Problem[]> {
+export async function spellingProblems({ file, text, words }: SourceText): Promise<Problem[]> {
   // The package can only be imported as a module, and these tools run as CommonJS.
   const { spellCheckDocument } = await import("cspell-lib");
   const { issues, errors = [] } = await spellCheckDocument(
