@@ -3,9 +3,10 @@ import { readLedger } from "./ledgers";
 import { reportProblems } from "./problem";
 import { balanceProblems, balanceSummary } from "./rules/balance";
 import { cloneProblems } from "./rules/clones";
+import { findCoverageProblems } from "./rules/coverage";
 import { fileProblems } from "./rules/file-rules";
 import { formProblems } from "./rules/forms";
-import { findSolveProblems, lockProblems } from "./rules/ledgers";
+import { findLockProblems, findSolveProblems } from "./rules/ledgers";
 import { liveQuestions } from "./source";
 
 async function checkContent(paths: string[]) {
@@ -19,7 +20,8 @@ async function checkContent(paths: string[]) {
       ...balanceProblems(questions),
       ...cloneProblems(questions),
       ...formProblems(questionFiles),
-      ...lockProblems(questionFiles.flatMap((file) => file.questions), readLedger("lock")),
+...findCoverageProblems(bank),
+...findLockProblems(bank, readLedger("lock")),
       ...findSolveProblems(bank, readLedger("solves")),
     );
   }

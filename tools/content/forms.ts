@@ -50,9 +50,11 @@ function testOf(level: ExamLevel, folder: string, files: QuestionFile[]): TestFo
 
 /** Forms follow from where the files are, so no list can drift from them. */
 export function assembleForms(files: QuestionFile[]): TestForm[] {
-  return EXAM_LEVELS.flatMap((level) =>
+  const forms = EXAM_LEVELS.flatMap((level) =>
     [...groupBy(files.filter((file) => file.level === level), folderOf)].flatMap(([folder, inFolder]) =>
       folder === "pool" ? drillsOf(level, inFolder) : testOf(level, folder, inFolder),
     ),
   );
+  // A form whose questions are all retired must be neither offered nor counted.
+  return forms.filter((form) => form.sections.some((section) => section.questionIds.length > 0));
 }

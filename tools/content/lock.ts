@@ -1,10 +1,9 @@
 import { loadSoundBank } from "./bank";
-import { orderDigest } from "./choice-order";
 import { readLedger, writeLedger } from "./ledgers";
+import { extendLock } from "./rules/ledgers";
 
-const questions = loadSoundBank().questionFiles.flatMap((file) => file.questions);
-const lock = readLedger("lock");
-const added = questions.filter((question) => !(question.id in lock));
+const previousLock = readLedger("lock");
+const lock = extendLock(loadSoundBank(), previousLock);
 
-writeLedger("lock", { ...lock, ...Object.fromEntries(added.map((question) => [question.id, orderDigest(question)])) });
-console.log(`Locked ${added.length} new questions.`);
+writeLedger("lock", lock);
+console.log(`Locked ${Object.keys(lock).length - Object.keys(previousLock).length} new ids.`);

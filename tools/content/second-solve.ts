@@ -64,6 +64,7 @@ export function compareAnswers(questions: SourceQuestion[], examples: SourceExam
   const targetsByTicket = new Map(targets.map((target) => [target.ticket, target]));
   const agreed: Ledger = {};
   const disputes: string[] = [];
+  const disputedIds = new Set<string>();
   for (const answerLine of answers.split("\n").filter((text) => text.trim())) {
     const [ticket = "", ...responseWords] = answerLine.trim().split(/\s+/);
     const response = responseWords.join(" ");
@@ -73,8 +74,14 @@ export function compareAnswers(questions: SourceQuestion[], examples: SourceExam
       continue;
     }
     const { file, line, id } = target.source;
-    if (target.isAgreement(response)) agreed[id] = target.ledgerDigest;
-    else disputes.push(`${file}:${line} second-solve ${id}: key ${target.key}, solver ${response}`);
+    if (target.isAgreement(response)) {
+      agreed[id] = target.ledgerDigest;
+    } else {
+      disputedIds.add(id);
+      disputes.push(`${file}:${line} second-solve ${id}: key ${target.key}, solver ${response}`);
+    }
   }
+  // When a ticket is answered more than once, one disagreement overrides any agreement.
+  for (const id of disputedIds) delete agreed[id];
   return { agreed, disputes };
 }

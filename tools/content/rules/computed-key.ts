@@ -29,10 +29,16 @@ function judge(question: CheckedQuestion, check: string): { passes: (choice: Sou
   };
 }
 
+/** Matches `choice == 48` and `48 == choice`. */
+function comparesChoiceToLiteral(check: string): boolean {
+  const sides = check.split("==").map((side) => side.trim());
+  return sides.length === 2 && sides.includes("choice") && sides.some((side) => /^("[^"]*"|[\d\s./()-]+)$/.test(side));
+}
+
 export function computedKeyFaults(question: CheckedQuestion): string[] {
   const { check, choices } = question;
   if (check === null) return [];
-  const restatesKey = !testsEachChoice(check) || /^choice\s*==\s*("[^"]*"|[\d\s./()-]+)$/.test(check);
+  const restatesKey = !testsEachChoice(check) || comparesChoiceToLiteral(check);
   if (!readsTheQuestion(check) && restatesKey) return ["the check reads nothing from the question, so it only restates the key"];
   try {
     const { passes, result } = judge(question, check);
