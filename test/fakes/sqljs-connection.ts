@@ -16,20 +16,24 @@ export async function connectToSqlJs(bytes?: Uint8Array): Promise<SqlJsConnectio
   // sql.js writes into the array that it is given.
   const sqlite = new Database(bytes && Uint8Array.from(bytes));
 
-  function admit(statement: string) {
+  function throwIfFailing(statement: string) {
     if (connection.failWhen?.(statement)) throw new Error("database or disk is full");
   }
 
   const connection: SqlJsConnection = {
     failWhen: null,
-    export: () => sqlite.export(),
+    export() {
+      // sql.js cannot export during a transaction. SAVEPOINT opens one if needed, so ROLLBACK is always valid.
+      sqlite.run("SAVEPOINT beforeExport; ROLLBACK");
+      return sqlite.export();
+    },
     close: () => sqlite.close(),
     async execute(statements) {
-      admit(statements);
+      throwIfFailing(statements);
       sqlite.run(statements);
     },
     async query(source, params) {
-      admit(source);
+      throwIfFailing(source);
       const statement = sqlite.prepare(source, params);
       try {
         const rows: unknown[][] = [];
