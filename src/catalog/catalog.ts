@@ -1,13 +1,26 @@
+import { sumOf } from "@/rules/collections";
 import type { ExamLevel, FormKind } from "@/rules/exam";
 import { unpackShard } from "./shard-packing";
 import { sectionOfSkill, SKILLS } from "./topics";
-import type { ContentBundle, LessonText, Question, QuestionFacts, QuestionShard, TestForm } from "./types";
+import type {
+  ContentBundle,
+  Flashcard,
+  LessonText,
+  PromptPair,
+  Question,
+  QuestionFacts,
+  QuestionShard,
+  TestForm,
+} from "./types";
 
 /** Enough for the sections of a test, while memory stays flat however much of the bank is opened. */
 const SHARDS_KEPT = 24;
 
 export const questionIdsOf = ({ sections }: { sections: readonly { questionIds: string[] }[] }): string[] =>
   sections.flatMap((section) => section.questionIds);
+
+export const getTotalMinutes = ({ sections }: Pick<TestForm, "sections">): number =>
+  sumOf(sections, (section) => section.minutes);
 
 export function createCatalog({ index, shards }: ContentBundle) {
   const facts = new Map<string, QuestionFacts>();
@@ -59,6 +72,9 @@ export function createCatalog({ index, shards }: ContentBundle) {
     lesson: (id: string) => lessons.get(id),
     lessons: (level: ExamLevel) => index.lessons.filter((lesson) => lesson.levels.includes(level)),
     lessonText: (id: string) => open(id) as LessonText,
+    /** The level's words, then the roots and affixes that both levels share. */
+    getFlashcards: (level: ExamLevel) => open(`flashcards-${level}`) as Flashcard[],
+    getPromptPairs: (level: ExamLevel) => open(`prompts-${level}`) as PromptPair[],
     passageCount: (level: ExamLevel) =>
       index.shards.filter((shard) => shard.level === level && shard.hasPassage).length,
   };

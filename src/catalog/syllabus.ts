@@ -1,6 +1,6 @@
 import type { ExamLevel } from "@/rules/exam";
 import { reviewRef, type Syllabus, type Task } from "@/rules/plan";
-import type { Catalog } from "./catalog";
+import { getTotalMinutes, type Catalog } from "./catalog";
 import { SKILL_IDS, SKILLS, TOPIC_IDS, TOPICS, type SkillId, type TopicId } from "./topics";
 
 export const REVIEW_SIZE = 10;
@@ -47,10 +47,10 @@ export interface Activity {
 /** What a plan's reference points at: a lesson, a form, or the review of a topic. */
 export function activityOf(catalog: Catalog, id: string): Activity | undefined {
   const lesson = catalog.lesson(id);
-  if (lesson) return { ...lesson, kind: "lesson" };
+  if (lesson) return { ...lesson, kind: "lesson", topicId: lesson.skillId && SKILLS[lesson.skillId].topicId };
   const form = catalog.form(id);
   if (form) {
-    const minutes = form.sections.reduce((total, section) => total + section.minutes, 0);
+    const minutes = getTotalMinutes(form);
     return {
       id,
       kind: "form",
@@ -77,7 +77,7 @@ export function activityOf(catalog: Catalog, id: string): Activity | undefined {
 export function freeAlternativeIds(catalog: Catalog, level: ExamLevel, { type, refId }: Task): string[] {
   if (type === "test") return catalog.forms(level, "mini").flatMap((mini) => (mini.free ? mini.id : []));
   const lesson = catalog.lesson(refId);
-  return lesson && !lesson.free
-    ? [...drillsOfSkill(catalog, level, lesson.skillId).map((drill) => drill.id), reviewRef(lesson.topicId)]
-    : [];
+  if (!lesson?.skillId || lesson.free) return [];
+  const drillIds = drillsOfSkill(catalog, level, lesson.skillId).map((drill) => drill.id);
+  return [...drillIds, reviewRef(SKILLS[lesson.skillId].topicId)];
 }

@@ -64,6 +64,19 @@ export const SKILL_IDS = Object.keys(SKILLS) as SkillId[];
 
 export const sectionOfSkill = (id: SkillId): SectionKind => TOPICS[SKILLS[id].topicId].section;
 
+/** Lesson groups that are not topics: they have no questions and no plan items. */
+export const EXTRA_LESSON_GROUPS = { strategy: "Test strategy", writing: "Writing sample" } as const;
+
+export type LessonGroupId = TopicId | keyof typeof EXTRA_LESSON_GROUPS;
+
+/** Lessons that coaching links to by id. */
+export const STRATEGY_LESSON_IDS = {
+  penalty: "lesson-strategy-2",
+  rulingOut: "lesson-strategy-3",
+  pacing: "lesson-strategy-4",
+  testDay: "lesson-strategy-8",
+} as const;
+
 export const SECTION_NAMES: Record<SectionKind, string> = {
   quant: "Quantitative",
   reading: "Reading",

@@ -1,6 +1,6 @@
 import type { ExamLevel, FormKind, FormSection, SectionKind } from "@/rules/exam";
 import type { RichText, Span } from "./rich-text";
-import type { SkillId, TopicId } from "./topics";
+import type { LessonGroupId, SkillId, TopicId } from "./topics";
 
 /** What scoring and planning need of a question, known without loading its text. */
 export interface QuestionFacts {
@@ -44,8 +44,8 @@ export interface TestForm {
 export interface LessonFacts {
   id: string;
   title: string;
-  topicId: TopicId;
-  /** Null for a lesson on test strategy. */
+  groupId: LessonGroupId;
+  /** Null for a lesson on strategy or writing. */
   skillId: SkillId | null;
   levels: ExamLevel[];
   minutes: number;
@@ -55,11 +55,36 @@ export interface LessonFacts {
 export interface WorkedExample {
   problem: RichText;
   steps: Span[][];
+  answer: Span[];
 }
 
 export interface LessonText {
   body: RichText;
   examples: WorkedExample[];
+  recap: RichText;
+}
+
+export interface Flashcard {
+  id: string;
+  kind: "word" | "root";
+  term: string;
+  /** A word's part of speech, or "root", "prefix" or "suffix". */
+  category: string;
+  definition: string;
+  example: string;
+  /** The synonym question whose stem is this word. */
+  questionId: string | null;
+}
+
+export interface EssayPrompt {
+  kind: "story" | "personal" | "general";
+  text: string;
+}
+
+export interface PromptPair {
+  id: string;
+  free: boolean;
+  prompts: EssayPrompt[];
 }
 
 /** The text of one source file. A passage's id is its shard's id. */

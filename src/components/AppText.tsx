@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { typeScale, usePalette, type TypeRole } from "@/theme";
+import { largestFontScale, typeScale, usePalette, useTextScale, type TypeRole } from "@/theme";
 
 interface AppTextProps extends TextProps {
   type?: TypeRole;
@@ -10,12 +10,16 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ type = "body", color, soft, center, style, ...rest }: AppTextProps) {
   const palette = usePalette();
+  const scale = useTextScale(type);
+  const { fontSize, lineHeight } = typeScale[type];
+  const isScaled = scale !== 1 && rest.allowFontScaling !== false;
   return (
     <Text
-      maxFontSizeMultiplier={typeScale[type].fontSize >= 24 ? 1.3 : 2}
+      maxFontSizeMultiplier={largestFontScale(type) / scale}
       style={[
         styles[type],
         { color: color ?? (soft ? palette.inkSoft : palette.ink) },
+        isScaled && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         center && styles.center,
         style,
       ]}

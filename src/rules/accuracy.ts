@@ -40,3 +40,9 @@ export function strongestAndWeakest<Topic extends Accuracy>(topics: readonly Top
     weakest: ranked.slice(split).reverse().slice(0, MOST_RANKED),
   };
 }
+
+/** Sums the `rows` whose `topicId` is in `topicIds`. */
+export const getTopicAccuracy = (
+  rows: readonly (Accuracy & { topicId: string })[],
+  topicIds: readonly string[],
+): Accuracy => combined(rows.filter((row) => topicIds.includes(row.topicId)));

@@ -6,6 +6,9 @@ export const EXTRA_TIME_FACTOR = 1.5;
 
 const LONG_ABSENCE_MS = 10 * MINUTE_MS;
 
+export const applyExtraTime = (duration: number, extraTime: boolean): number =>
+  duration * (extraTime ? EXTRA_TIME_FACTOR : 1);
+
 export const deadlineFrom = (startedAt: number, minutes: number): number => startedAt + minutes * MINUTE_MS;
 
 export const isInTime = (at: number, deadline: number): boolean => at < deadline;

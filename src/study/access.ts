@@ -5,7 +5,7 @@ import { putWork } from "@/storage/outbox";
 import { listPurchases } from "@/storage/pass-ledger";
 import type { Attempt, Sighting } from "@/storage/schema";
 import { freeSightingCounts, unseenAmong } from "@/storage/sightings";
-import { view, type Turn } from "./study";
+import { view, type UseCaseContext } from "./study";
 
 export interface Access {
   pass: PassStanding;
@@ -13,7 +13,7 @@ export interface Access {
   allowance: Allowance;
 }
 
-export async function readAccess({ sql, now, today }: Turn): Promise<Access> {
+export async function readAccess({ sql, now, today }: UseCaseContext): Promise<Access> {
   const pass = passStanding((await listPurchases(sql)).at(-1)?.purchasedAt ?? null, now);
   const seen = await freeSightingCounts(sql, today);
   return { pass, hasPass: pass.kind === "active", allowance: allowanceAfter(seen.today, seen.inAll) };
@@ -32,20 +32,20 @@ export interface Shortfall {
  * has no room for them all, records none and returns the shortfall.
  */
 export async function admitQuestions(
-  turn: Turn,
+  context: UseCaseContext,
   attempt: Pick<Attempt, "kind" | "startedWithPass">,
   questionIds: string[],
 ): Promise<Shortfall | null> {
-  const unseen = await unseenAmong(turn.sql, questionIds);
+  const unseen = await unseenAmong(context.sql, questionIds);
   if (unseen.length === 0) return null;
-  const { hasPass, allowance } = await readAccess(turn);
+  const { hasPass, allowance } = await readAccess(context);
   const isPaid = hasPass || (isTimed(attempt.kind) && attempt.startedWithPass);
   const kind: Sighting["kind"] = attempt.kind === "diagnostic" ? "diagnostic" : isPaid ? "paid" : "free";
   if (kind === "free" && unseen.length > allowance.leftToday) return { needed: unseen.length, allowance };
   await putWork(
-    turn.sql,
+    context.sql,
     "sightings",
-    unseen.map((questionId) => ({ questionId, kind, firstSeenOn: turn.today, firstSeenAt: turn.now })),
+    unseen.map((questionId) => ({ questionId, kind, firstSeenOn: context.today, firstSeenAt: context.now })),
   );
   return null;
 }

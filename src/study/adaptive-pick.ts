@@ -7,11 +7,11 @@ import type { Attempt } from "@/storage/schema";
 import { unseenAmong } from "@/storage/sightings";
 import { firstTriesByTopic } from "@/storage/standings";
 import { currentQuestionIds } from "./own-attempts";
-import type { Turn } from "./study";
+import type { UseCaseContext } from "./study";
 
 /** Draws only on the drills' pool, so that tests stay fresh, and repeats seen questions only once it is dry. */
 export async function nextAdaptiveId(
-  { sql, catalog, chance }: Turn,
+  { sql, catalog, chance }: UseCaseContext,
   attempt: Attempt,
 ): Promise<string | undefined> {
   const asked = currentQuestionIds(attempt);

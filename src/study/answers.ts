@@ -11,10 +11,14 @@ import type { Attempt, Draft, Response } from "@/storage/schema";
 import { refreshStandings, standingsOf } from "@/storage/standings";
 import { admitQuestions } from "./access";
 import { answerId, attemptAt, currentDeadline, freshDraft } from "./own-attempts";
-import { quietCommand, type Turn } from "./study";
+import { quietCommand, type UseCaseContext } from "./study";
 
 /** Stores those drafts that were marked in time and whose question is still open. */
-export async function acceptDrafts({ sql }: Turn, attempt: Attempt, drafts: Draft[]): Promise<Draft[]> {
+export async function acceptDrafts(
+  { sql }: UseCaseContext,
+  attempt: Attempt,
+  drafts: Draft[],
+): Promise<Draft[]> {
   const deadline = isTimed(attempt.kind) ? (currentDeadline(attempt) ?? -Infinity) : Infinity;
   const shown = checksEachQuestion(attempt.kind) ? await draftsOf(sql, attempt.id) : drafts;
   const accepted = drafts.filter(
@@ -28,11 +32,11 @@ export async function acceptDrafts({ sql }: Turn, attempt: Attempt, drafts: Draf
 }
 
 /** `position` is where the student now is, which is where the attempt resumes. */
-export const keepDraft = quietCommand(async (turn, draft: Draft, position: number) => {
-  const attempt = await attemptAt(turn, draft);
-  if (!attempt || (await acceptDrafts(turn, attempt, [draft])).length === 0) return;
-  if (position !== attempt.position) await savePosition(turn.sql, attempt.id, position);
-  if (attempt.kind === "diagnostic") await admitQuestions(turn, attempt, [draft.questionId]);
+export const keepDraft = quietCommand(async (context, draft: Draft, position: number) => {
+  const attempt = await attemptAt(context, draft);
+  if (!attempt || (await acceptDrafts(context, attempt, [draft])).length === 0) return;
+  if (position !== attempt.position) await savePosition(context.sql, attempt.id, position);
+  if (attempt.kind === "diagnostic") await admitQuestions(context, attempt, [draft.questionId]);
 });
 
 export const keepInk = quietCommand(
@@ -47,12 +51,12 @@ export const keepInk = quietCommand(
 
 /** Turns these positions of the open section into immutable responses. One with no draft was never reached. */
 export async function recordResponses(
-  turn: Turn,
+  context: UseCaseContext,
   attempt: Attempt,
   positions: number[],
   at: number,
 ): Promise<void> {
-  const { sql, catalog, clock } = turn;
+  const { sql, catalog, clock } = context;
   const drafts = new Map((await draftsOf(sql, attempt.id)).map((draft) => [draft.position, draft]));
   const closing = positions.map((position) => drafts.get(position) ?? freshDraft(attempt, position, at));
   const questionIds = closing.map((draft) => draft.questionId);

@@ -1,13 +1,15 @@
 import type { Catalog } from "@/catalog/catalog";
 import { activityOf } from "@/catalog/syllabus";
-import { isTimed, type ExamLevel } from "@/rules/exam";
+import { checksEachQuestion, isTimed, type ExamLevel } from "@/rules/exam";
+import { RETRIES_FORM_ID, SIMILAR_QUESTION_FORM_ID } from "@/rules/retries";
 import { findAttempt, finishedAttempts, openAttempts } from "@/storage/attempts";
 import { draftsOf } from "@/storage/drafts";
 import { inkByResponse } from "@/storage/drawings";
 import { responsesOf, talliesByAttempt } from "@/storage/responses";
 import type { Attempt } from "@/storage/schema";
+import { standingsOf } from "@/storage/standings";
 import { answerId, currentQuestionIds } from "./own-attempts";
-import { view, type Turn } from "./study";
+import { view, type UseCaseContext } from "./study";
 
 const KIND_TITLES = {
   full: "Full test",
@@ -18,12 +20,18 @@ const KIND_TITLES = {
   redo: "Redo",
 };
 
-export const attemptTitle = (catalog: Catalog, { kind, formId }: Pick<Attempt, "kind" | "formId">): string =>
-  activityOf(catalog, formId ?? "")?.title ?? KIND_TITLES[kind];
+export function getAttemptTitle(
+  catalog: Catalog,
+  { kind, formId }: Pick<Attempt, "kind" | "formId">,
+): string {
+  if (formId === RETRIES_FORM_ID) return "Retries";
+  if (formId === SIMILAR_QUESTION_FORM_ID) return "Similar question";
+  return activityOf(catalog, formId ?? "")?.title ?? KIND_TITLES[kind];
+}
 
-async function readResults({ sql }: Turn, attemptId: string) {
+export async function readResults({ sql }: UseCaseContext, attemptId: string) {
   const attempt = await findAttempt(sql, attemptId);
-  if (!attempt) throw new Error("This test is no longer on this device.");
+  if (!attempt) throw new Error(`attemptId "${attemptId}" is not in the database.`);
   return { attempt, responses: await responsesOf(sql, attemptId) };
 }
 
@@ -31,34 +39,45 @@ export const loadResults = view(readResults);
 export type AttemptResults = Awaited<ReturnType<typeof readResults>>;
 
 /** All that the runner needs to show an attempt exactly as it was left. */
-export const loadSitting = view(async (turn, attemptId: string) => {
-  const results = await readResults(turn, attemptId);
-  const answerIds = currentQuestionIds(results.attempt).map((questionId) => answerId(attemptId, questionId));
+export const loadRunnerData = view(async (context, attemptId: string) => {
+  const results = await readResults(context, attemptId);
+  const questionIds = currentQuestionIds(results.attempt);
+  const { kind, position } = results.attempt;
   return {
     ...results,
-    drafts: await draftsOf(turn.sql, attemptId),
-    ink: await inkByResponse(turn.sql, answerIds),
+    drafts: await draftsOf(context.sql, attemptId),
+    ink: await inkByResponse(
+      context.sql,
+      questionIds.map((questionId) => answerId(attemptId, questionId)),
+    ),
+    isRedo:
+      checksEachQuestion(kind) &&
+      (await standingsOf(context.sql, questionIds.slice(position, position + 1))).size > 0,
   };
 });
-export type Sitting = Awaited<ReturnType<typeof loadSitting>>;
+export type RunnerData = Awaited<ReturnType<typeof loadRunnerData>>;
 
 export const loadInk = view(
   async ({ sql }, responseId: string) => (await inkByResponse(sql, [responseId])).get(responseId) ?? null,
 );
 
-/** Unfinished work at this level, after any timed test: its clock matters whatever the level. */
-export const loadUnfinished = view(async ({ sql, deviceId }, level: ExamLevel) => {
-  const open = (await openAttempts(sql))
+/** In-progress attempts at `level`, preceded by timed tests of either level, whose clocks keep running. */
+export async function readUnfinishedAttempts({ sql, deviceId }: UseCaseContext, level: ExamLevel) {
+  const attempts = (await openAttempts(sql))
     .filter((attempt) => attempt.level === level || isTimed(attempt.kind))
     .sort((a, b) => Number(isTimed(b.kind)) - Number(isTimed(a.kind)));
   return {
-    here: open.filter((attempt) => attempt.deviceId === deviceId),
-    elsewhere: open.filter((attempt) => attempt.deviceId !== deviceId),
+    local: attempts.filter((attempt) => attempt.deviceId === deviceId),
+    remote: attempts.filter((attempt) => attempt.deviceId !== deviceId),
   };
-});
+}
 
 /** Finished timed tests, newest first. */
-export async function readTestHistory({ sql, catalog, clock }: Turn, level: ExamLevel, limit: number) {
+export async function readTestHistory(
+  { sql, catalog, clock }: UseCaseContext,
+  level: ExamLevel,
+  limit: number,
+) {
   const tests = await finishedAttempts(sql, level, ["full", "mini"], limit);
   const tallyFor = await talliesByAttempt(
     sql,
@@ -66,7 +85,7 @@ export async function readTestHistory({ sql, catalog, clock }: Turn, level: Exam
   );
   return tests.map((test) => ({
     ...test,
-    title: attemptTitle(catalog, test),
+    title: getAttemptTitle(catalog, test),
     day: clock.dayAt(test.finishedAt),
     tally: tallyFor(test.id),
   }));

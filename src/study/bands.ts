@@ -7,7 +7,7 @@ import { finishedAttempts } from "@/storage/attempts";
 import { responsesOf } from "@/storage/responses";
 import type { Response } from "@/storage/schema";
 import { firstTriesByTopic } from "@/storage/standings";
-import type { Turn } from "./study";
+import type { UseCaseContext } from "./study";
 
 const RECENT_DAYS = 28;
 
@@ -17,7 +17,7 @@ export function accuracyOnTopic(responses: Response[], topicId: TopicId): Accura
 }
 
 /** Judged from the latest diagnostic plus recent first tries. */
-export async function readWeakTopics({ sql, today }: Turn, level: ExamLevel): Promise<Set<string>> {
+export async function readWeakTopics({ sql, today }: UseCaseContext, level: ExamLevel): Promise<Set<string>> {
   const [diagnostic] = await finishedAttempts(sql, level, ["diagnostic"], 1);
   const diagnosed = diagnostic ? await responsesOf(sql, diagnostic.id) : [];
   const recent = await firstTriesByTopic(sql, level, {

@@ -5,19 +5,23 @@ import type { Attempt, Draft } from "@/storage/schema";
 import { acceptDrafts, recordResponses } from "./answers";
 import { attemptAt, changeAttempt, type SectionTarget } from "./own-attempts";
 import { rebuildThisWeek, tickPlan } from "./plan-upkeep";
-import { command, type Turn } from "./study";
+import { command, type UseCaseContext } from "./study";
 
-export async function finishAttempt(turn: Turn, attempt: Attempt, finishedAt: number): Promise<void> {
-  if (attempt.formId) await tickPlan(turn, attempt.level, attempt.formId);
-  await changeAttempt(turn, attempt, { state: "finished", finishedAt });
-  if (attempt.kind === "diagnostic") await rebuildThisWeek(turn, attempt.level);
+export async function finishAttempt(
+  context: UseCaseContext,
+  attempt: Attempt,
+  finishedAt: number,
+): Promise<void> {
+  if (attempt.formId) await tickPlan(context, attempt.level, attempt.formId);
+  await changeAttempt(context, attempt, { state: "finished", finishedAt });
+  if (attempt.kind === "diagnostic") await rebuildThisWeek(context, attempt.level);
 }
 
 /** Ends an attempt early and keeps its work. Adaptive practice has no last question, so this is how it finishes. */
-export async function stopAttempt(turn: Turn, attempt: Attempt): Promise<void> {
-  const drafts = await draftsOf(turn.sql, attempt.id);
+export async function stopAttempt(context: UseCaseContext, attempt: Attempt): Promise<void> {
+  const drafts = await draftsOf(context.sql, attempt.id);
   const inked = await idsWithInk(
-    turn.sql,
+    context.sql,
     drafts.map((draft) => draft.id),
   );
   // A practice question that was only glanced at is not a blank.
@@ -25,20 +29,20 @@ export async function stopAttempt(turn: Turn, attempt: Attempt): Promise<void> {
     (draft) => !checksEachQuestion(attempt.kind) || draft.choice !== null || inked.includes(draft.id),
   );
   await recordResponses(
-    turn,
+    context,
     attempt,
     worked.map((draft) => draft.position),
-    turn.now,
+    context.now,
   );
-  await changeAttempt(turn, attempt, {
+  await changeAttempt(context, attempt, {
     state: attempt.kind === "adaptive" ? "finished" : "abandoned",
-    finishedAt: turn.now,
+    finishedAt: context.now,
   });
 }
 
-export const abandonAttempt = command(async (turn, target: SectionTarget, unsaved: Draft[] = []) => {
-  const attempt = await attemptAt(turn, target);
+export const abandonAttempt = command(async (context, target: SectionTarget, unsaved: Draft[] = []) => {
+  const attempt = await attemptAt(context, target);
   if (!attempt) return;
-  await acceptDrafts(turn, attempt, unsaved);
-  await stopAttempt(turn, attempt);
+  await acceptDrafts(context, attempt, unsaved);
+  await stopAttempt(context, attempt);
 });

@@ -4,7 +4,7 @@ import { editStamp } from "@/rules/stamps";
 import { findAttempt, openAttempts } from "@/storage/attempts";
 import { putWork } from "@/storage/outbox";
 import type { Attempt, Draft } from "@/storage/schema";
-import type { Turn } from "./study";
+import type { UseCaseContext } from "./study";
 
 /** Commands name what they act on, so that a repeated or late one does nothing. */
 export interface SectionTarget {
@@ -43,17 +43,17 @@ export function freshDraft(attempt: Attempt, position: number, now: number): Dra
   };
 }
 
-export async function ownOpenAttempts({ sql, deviceId }: Turn): Promise<Attempt[]> {
+export async function ownOpenAttempts({ sql, deviceId }: UseCaseContext): Promise<Attempt[]> {
   return (await openAttempts(sql)).filter((attempt) => attempt.deviceId === deviceId);
 }
 
-export async function ownOpenTest(turn: Turn): Promise<Attempt | undefined> {
-  return (await ownOpenAttempts(turn)).find((attempt) => isTimed(attempt.kind));
+export async function ownOpenTest(context: UseCaseContext): Promise<Attempt | undefined> {
+  return (await ownOpenAttempts(context)).find((attempt) => isTimed(attempt.kind));
 }
 
 /** The attempt, if this device has it open at the named section. */
 export async function attemptAt(
-  { sql, deviceId }: Turn,
+  { sql, deviceId }: UseCaseContext,
   { attemptId, sectionIndex }: SectionTarget,
 ): Promise<Attempt | undefined> {
   const attempt = await findAttempt(sql, attemptId);
@@ -65,7 +65,7 @@ export async function attemptAt(
 }
 
 export async function changeAttempt(
-  { sql, now }: Turn,
+  { sql, now }: UseCaseContext,
   attempt: Attempt,
   change: Partial<Attempt>,
 ): Promise<Attempt> {

@@ -12,7 +12,7 @@ import { unseenAmong } from "@/storage/sightings";
 import { firstTriesByTopic } from "@/storage/standings";
 import { readAccess } from "./access";
 import { readFinishedRefs, readPlanRequest, upToDateWeek, type PlanWeek } from "./plan-upkeep";
-import { quietCommand, type Turn } from "./study";
+import { quietCommand, type UseCaseContext } from "./study";
 
 export interface ShownTask extends PlannedTask {
   activity: Activity;
@@ -29,9 +29,9 @@ export interface ShownWeek {
 }
 
 /** Whether a student could finish an activity with what is left to them. */
-async function readReach(turn: Turn, level: ExamLevel) {
-  const { sql, catalog } = turn;
-  const { hasPass, allowance } = await readAccess(turn);
+async function readReach(context: UseCaseContext, level: ExamLevel) {
+  const { sql, catalog } = context;
+  const { hasPass, allowance } = await readAccess(context);
   const triedTopics = (await firstTriesByTopic(sql, level)).map((topic) => topic.topicId);
   const atRisk = catalog
     .forms(level)
@@ -55,17 +55,17 @@ function inStudyOrder(tasks: ShownTask[]): ShownTask[] {
   return [...tasks].sort((a, b) => rankOf(a) - rankOf(b) || (a.slot < b.slot ? -1 : 1));
 }
 
-async function readPlan(turn: Turn, level: ExamLevel) {
-  const thisWeek = await upToDateWeek(turn, level);
-  const finished = await readFinishedRefs(turn);
-  const { hasPass, canFinish } = await readReach(turn, level);
+async function readPlan(context: UseCaseContext, level: ExamLevel) {
+  const thisWeek = await upToDateWeek(context, level);
+  const finished = await readFinishedRefs(context);
+  const { hasPass, canFinish } = await readReach(context, level);
 
   function showTask(task: PlannedTask): ShownTask | [] {
-    const activity = activityOf(turn.catalog, task.refId);
+    const activity = activityOf(context.catalog, task.refId);
     if (!activity) return [];
     const locked = !activity.free && !hasPass && !task.done;
-    const options = (locked ? freeAlternativeIds(turn.catalog, level, task) : [])
-      .flatMap((id) => activityOf(turn.catalog, id) ?? [])
+    const options = (locked ? freeAlternativeIds(context.catalog, level, task) : [])
+      .flatMap((id) => activityOf(context.catalog, id) ?? [])
       .filter(canFinish);
     const alternative = options.find(({ id }) => !finished.has(id)) ?? options.at(-1) ?? null;
     return {
@@ -89,7 +89,7 @@ async function readPlan(turn: Turn, level: ExamLevel) {
   return { thisWeek, tasks, show };
 }
 
-async function readPastWeeks({ sql }: Turn, { plan, calendar }: PlanWeek): Promise<PlanItem[][]> {
+async function readPastWeeks({ sql }: UseCaseContext, { plan, calendar }: PlanWeek): Promise<PlanItem[][]> {
   const starts = Array.from({ length: calendar.week - 1 }, (_, at) => weekStartOf(plan.startDate, at + 1));
   const byWeek = groupBy(
     await planItemsBetween(sql, plan.level, plan.startDate, starts.at(-1) ?? ""),
@@ -98,20 +98,19 @@ async function readPastWeeks({ sql }: Turn, { plan, calendar }: PlanWeek): Promi
   return starts.map((weekStart) => byWeek.get(weekStart) ?? []);
 }
 
-// These are commands because the first look at a new week stores it.
-
-export const loadThisWeek = quietCommand(async (turn, level: ExamLevel) => {
-  const { thisWeek, tasks } = await readPlan(turn, level);
+export async function readCurrentWeek(context: UseCaseContext, level: ExamLevel) {
+  const { thisWeek, tasks } = await readPlan(context, level);
   return { calendar: thisWeek.calendar, tasks };
-});
+}
 
-export const loadAllWeeks = quietCommand(async (turn, level: ExamLevel) => {
-  const { thisWeek, tasks, show } = await readPlan(turn, level);
+/** A command, because the first read of a new week stores it. */
+export const loadAllWeeks = quietCommand(async (context, level: ExamLevel) => {
+  const { thisWeek, tasks, show } = await readPlan(context, level);
   const { calendar } = thisWeek;
-  const request = await readPlanRequest(turn, thisWeek);
+  const request = await readPlanRequest(context, thisWeek);
   const credited = new Set([...request.credited, ...tasks.map((task) => task.refId)]);
   const ahead = planWeeks({ ...request, credited }, calendar.week + 1, calendar.totalWeeks);
-  const weeks = [...(await readPastWeeks(turn, thisWeek)).map(show), tasks, ...ahead.map(show)];
+  const weeks = [...(await readPastWeeks(context, thisWeek)).map(show), tasks, ...ahead.map(show)];
   return {
     calendar,
     weeks: weeks.map((ofWeek, at): ShownWeek => ({
@@ -122,7 +121,7 @@ export const loadAllWeeks = quietCommand(async (turn, level: ExamLevel) => {
   };
 });
 
-export const loadAdherence = quietCommand(async (turn, level: ExamLevel) => {
-  const { thisWeek, tasks, show } = await readPlan(turn, level);
-  return adherenceOf([...(await readPastWeeks(turn, thisWeek)).flatMap(show), ...tasks]);
-});
+export async function readAdherence(context: UseCaseContext, level: ExamLevel) {
+  const { thisWeek, tasks, show } = await readPlan(context, level);
+  return adherenceOf([...(await readPastWeeks(context, thisWeek)).flatMap(show), ...tasks]);
+}

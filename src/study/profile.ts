@@ -14,31 +14,31 @@ export type Goal = Pick<Profile, "level" | "testDate">;
 
 export const loadProfile = view(({ sql }) => findProfile(sql));
 
-export const enroll = command(async (turn, goal: Goal) => {
-  const { sql, now, deviceId } = turn;
+export const enroll = command(async (context, goal: Goal) => {
+  const { sql, now, deviceId } = context;
   if (await findProfile(sql)) return;
   await putWork(sql, "profiles", [
     { ...goal, id: PROFILE_ID, createdAt: now, updatedAt: defaultStamp(now), deviceId },
   ]);
-  await upToDateWeek(turn, goal.level);
+  await upToDateWeek(context, goal.level);
 });
 
-export const changeGoal = command(async (turn, change: Partial<Goal>) => {
-  const { sql, now, deviceId } = turn;
+export const changeGoal = command(async (context, change: Partial<Goal>) => {
+  const { sql, now, deviceId } = context;
   const profile = await findProfile(sql);
   if (!profile) return;
-  await upToDateWeek(turn, profile.level);
+  await upToDateWeek(context, profile.level);
   const changed = { ...profile, ...change, updatedAt: editStamp(now, profile), deviceId };
   await putWork(sql, "profiles", [changed]);
   // Weeks spent on the other level, or after an old test date, were never due.
-  await upToDateWeek(turn, changed.level, { countMissedWeeks: false });
+  await upToDateWeek(context, changed.level, { countMissedWeeks: false });
 });
 
-export const extendPlan = command(async (turn, level: ExamLevel) => {
-  const { sql, now, today, deviceId } = turn;
-  const { plan, calendar } = await upToDateWeek(turn, level);
+export const extendPlan = command(async (context, level: ExamLevel) => {
+  const { sql, now, today, deviceId } = context;
+  const { plan, calendar } = await upToDateWeek(context, level);
   if (calendar.stage !== "weeksUsed") return;
   const weeksWithoutDate = weekOn(plan.startDate, today) - 1 + WEEKS_WITHOUT_DATE;
   await putWork(sql, "plans", [{ ...plan, weeksWithoutDate, updatedAt: editStamp(now, plan), deviceId }]);
-  await upToDateWeek(turn, level, { countMissedWeeks: false });
+  await upToDateWeek(context, level, { countMissedWeeks: false });
 });

@@ -6,14 +6,14 @@ import { seenInReviewOrder, unseenAmong } from "@/storage/sightings";
 import { stopAttempt } from "./finish";
 import { currentQuestionIds, ownOpenAttempts } from "./own-attempts";
 import { beginAttempt, type StartOutcome } from "./start";
-import { command, view, type Turn } from "./study";
+import { command, view, type UseCaseContext } from "./study";
 
 /** Seen questions, misses first, less those that an unfinished test has yet to ask. */
-async function readRedoable(turn: Turn, level: ExamLevel) {
-  const unfinished = (await ownOpenAttempts(turn)).filter((attempt) => !checksEachQuestion(attempt.kind));
+async function readRedoable(context: UseCaseContext, level: ExamLevel) {
+  const unfinished = (await ownOpenAttempts(context)).filter((attempt) => !checksEachQuestion(attempt.kind));
   const underway = new Set(unfinished.flatMap(currentQuestionIds));
-  return (await seenInReviewOrder(turn.sql)).flatMap((seen) => {
-    const facts = turn.catalog.facts(seen.questionId);
+  return (await seenInReviewOrder(context.sql)).flatMap((seen) => {
+    const facts = context.catalog.facts(seen.questionId);
     const isPending = seen.lastRight === null && underway.has(seen.questionId);
     return facts?.level === level && !isPending ? { ...seen, topicId: facts.topicId } : [];
   });
@@ -23,22 +23,26 @@ export const loadRedoable = view(readRedoable);
 
 export type RedoOutcome = StartOutcome | { kind: "nothingSeen" };
 
-async function beginRedo(turn: Turn, wanted: string[], formId: string | null): Promise<RedoOutcome> {
-  const unseen = await unseenAmong(turn.sql, wanted);
-  const questions = [...new Set(wanted)]
+export async function beginRedo(
+  context: UseCaseContext,
+  requestedIds: string[],
+  formId: string | null,
+): Promise<RedoOutcome> {
+  const unseen = await unseenAmong(context.sql, requestedIds);
+  const questions = [...new Set(requestedIds)]
     .filter((id) => !unseen.includes(id))
-    .flatMap((id) => turn.catalog.facts(id) ?? []);
+    .flatMap((id) => context.catalog.facts(id) ?? []);
   if (!questions[0]) return { kind: "nothingSeen" };
   const questionIds = questions.map((question) => question.id);
   const { level } = questions[0];
 
-  const open = (await ownOpenAttempts(turn)).find(
+  const open = (await ownOpenAttempts(context)).find(
     (attempt) => attempt.kind === "redo" && attempt.level === level && attempt.formId === formId,
   );
   if (open && (formId !== null || currentQuestionIds(open).join() === questionIds.join()))
     return { kind: "open", attemptId: open.id };
-  if (open) await stopAttempt(turn, open);
-  return beginAttempt(turn, {
+  if (open) await stopAttempt(context, open);
+  return beginAttempt(context, {
     kind: "redo",
     level,
     formId,
@@ -46,14 +50,14 @@ async function beginRedo(turn: Turn, wanted: string[], formId: string | null): P
   });
 }
 
-export const startRedo = command((turn, questionIds: string[]) => beginRedo(turn, questionIds, null));
+export const startRedo = command((context, questionIds: string[]) => beginRedo(context, questionIds, null));
 
-export const startTopicReview = command(async (turn, level: ExamLevel, topicId: TopicId) => {
-  const due = (await readRedoable(turn, level))
+export const startTopicReview = command(async (context, level: ExamLevel, topicId: TopicId) => {
+  const due = (await readRedoable(context, level))
     .filter((seen) => seen.topicId === topicId)
     .slice(0, REVIEW_SIZE);
   return beginRedo(
-    turn,
+    context,
     due.map((seen) => seen.questionId),
     reviewRef(topicId),
   );

@@ -1,7 +1,6 @@
-import { questionIdsOf } from "@/catalog/catalog";
+import { getTotalMinutes, questionIdsOf } from "@/catalog/catalog";
 import type { TestForm } from "@/catalog/types";
-import { sumOf } from "@/rules/collections";
-import { EXTRA_TIME_FACTOR } from "@/rules/deadlines";
+import { applyExtraTime } from "@/rules/deadlines";
 import { isTimed, type ExamLevel } from "@/rules/exam";
 import type { Attempt } from "@/storage/schema";
 import { unseenAmong } from "@/storage/sightings";
@@ -9,7 +8,8 @@ import { readAccess, type Shortfall } from "./access";
 import { ownOpenAttempts, ownOpenTest } from "./own-attempts";
 import { showQuestion } from "./questions";
 import { startClock } from "./sections";
-import { command, view, type Turn } from "./study";
+import { readSettings } from "./settings";
+import { command, view, type UseCaseContext } from "./study";
 
 export type Obstacle =
   { kind: "locked" } | { kind: "limit"; shortfall: Shortfall } | { kind: "otherTestOpen"; attempt: Attempt };
@@ -17,20 +17,20 @@ export type Obstacle =
 export type StartOutcome = { kind: "open"; attemptId: string } | Obstacle;
 
 export async function beginAttempt(
-  turn: Turn,
+  context: UseCaseContext,
   parts: Pick<Attempt, "kind" | "level" | "formId" | "sections">,
   extraTime = false,
 ): Promise<StartOutcome> {
   const attempt: Attempt = {
     ...parts,
     extraTime,
-    id: turn.newId(),
-    deviceId: turn.deviceId,
+    id: context.newId(),
+    deviceId: context.deviceId,
     updatedAt: 0,
     state: "in_progress",
-    startedAt: turn.now,
+    startedAt: context.now,
     finishedAt: null,
-    startedWithPass: (await readAccess(turn)).hasPass,
+    startedWithPass: (await readAccess(context)).hasPass,
     currentSection: 0,
     position: 0,
     sectionDeadlines: [],
@@ -39,15 +39,19 @@ export async function beginAttempt(
   };
   // The attempt is stored with its first question or section, so a refused one leaves nothing behind.
   const shortfall = await (isTimed(attempt.kind)
-    ? startClock(turn, attempt)
-    : showQuestion(turn, attempt, 0));
+    ? startClock(context, attempt)
+    : showQuestion(context, attempt, 0));
   return shortfall ? { kind: "limit", shortfall } : { kind: "open", attemptId: attempt.id };
 }
 
-async function obstacleTo(turn: Turn, form: TestForm, unseen: string[]): Promise<Obstacle | null> {
-  const { hasPass, allowance } = await readAccess(turn);
+async function obstacleTo(
+  context: UseCaseContext,
+  form: TestForm,
+  unseen: string[],
+): Promise<Obstacle | null> {
+  const { hasPass, allowance } = await readAccess(context);
   if (!form.free && !hasPass) return { kind: "locked" };
-  const otherTest = isTimed(form.kind) && (await ownOpenTest(turn));
+  const otherTest = isTimed(form.kind) && (await ownOpenTest(context));
   if (otherTest) return { kind: "otherTestOpen", attempt: otherTest };
   if (hasPass || form.kind === "diagnostic") return null;
   // A timed test must fit whole; a drill needs room only for its first question.
@@ -55,50 +59,48 @@ async function obstacleTo(turn: Turn, form: TestForm, unseen: string[]): Promise
   return needed > allowance.leftToday ? { kind: "limit", shortfall: { needed, allowance } } : null;
 }
 
-async function readProspect(turn: Turn, formId: string) {
-  const form = turn.catalog.form(formId);
+async function readProspect(context: UseCaseContext, formId: string) {
+  const form = context.catalog.form(formId);
   if (!form) throw new Error(`This version of the app has no test or drill named ${formId}.`);
-  const open = (await ownOpenAttempts(turn)).find((attempt) => attempt.formId === formId);
-  const unseen = await unseenAmong(turn.sql, questionIdsOf(form));
+  const open = (await ownOpenAttempts(context)).find((attempt) => attempt.formId === formId);
+  const unseen = await unseenAmong(context.sql, questionIdsOf(form));
   return {
     form,
     openAttemptId: open?.id,
     newQuestions: unseen.length,
-    obstacle: open ? null : await obstacleTo(turn, form, unseen),
+    obstacle: open ? null : await obstacleTo(context, form, unseen),
   };
 }
 
 /** What starting a form would do, so that the student can be told beforehand. */
 export const loadProspect = view(readProspect);
 
-export const startForm = command(
-  async (turn, formId: string, options: { extraTime?: boolean } = {}): Promise<StartOutcome> => {
-    const { form, openAttemptId, obstacle } = await readProspect(turn, formId);
-    if (openAttemptId) return { kind: "open", attemptId: openAttemptId };
-    if (obstacle) return obstacle;
-    const extraTime = isTimed(form.kind) && options.extraTime === true;
-    const sections =
-      form.kind === "diagnostic"
-        ? [
-            {
-              section: null,
-              questionIds: questionIdsOf(form),
-              minutes: sumOf(form.sections, (section) => section.minutes),
-            },
-          ]
-        : form.sections.map((section) => ({
-            ...section,
-            minutes: section.minutes * (extraTime ? EXTRA_TIME_FACTOR : 1),
-          }));
-    return beginAttempt(turn, { kind: form.kind, level: form.level, formId, sections }, extraTime);
-  },
-);
+export const startForm = command(async (context, formId: string): Promise<StartOutcome> => {
+  const { form, openAttemptId, obstacle } = await readProspect(context, formId);
+  if (openAttemptId) return { kind: "open", attemptId: openAttemptId };
+  if (obstacle) return obstacle;
+  const extraTime = isTimed(form.kind) && (await readSettings(context)).extraTime;
+  const sections =
+    form.kind === "diagnostic"
+      ? [
+          {
+            section: null,
+            questionIds: questionIdsOf(form),
+            minutes: getTotalMinutes(form),
+          },
+        ]
+      : form.sections.map((section) => ({
+          ...section,
+          minutes: applyExtraTime(section.minutes, extraTime),
+        }));
+  return beginAttempt(context, { kind: form.kind, level: form.level, formId, sections }, extraTime);
+});
 
-export const startAdaptive = command(async (turn, level: ExamLevel): Promise<StartOutcome> => {
-  const open = (await ownOpenAttempts(turn)).find(
+export const startAdaptive = command(async (context, level: ExamLevel): Promise<StartOutcome> => {
+  const open = (await ownOpenAttempts(context)).find(
     (attempt) => attempt.kind === "adaptive" && attempt.level === level,
   );
   return open
     ? { kind: "open", attemptId: open.id }
-    : beginAttempt(turn, { kind: "adaptive", level, formId: null, sections: [] });
+    : beginAttempt(context, { kind: "adaptive", level, formId: null, sections: [] });
 });

@@ -2,7 +2,7 @@ import type { Catalog } from "@/catalog/catalog";
 import type { Day } from "@/rules/calendar";
 import type { Chance } from "@/rules/chance";
 import type { Database, Sql } from "@/storage/database";
-import { readFact, writeFact } from "@/storage/device-facts";
+import { readMetadata, writeMetadata } from "@/storage/device-metadata";
 import { applyKeys } from "@/storage/responses";
 import { answeredQuestionIds, refreshStandings } from "@/storage/standings";
 
@@ -22,16 +22,18 @@ export interface Study {
   deviceId: string;
 }
 
-/** A study inside one turn of the database's queue. */
-export interface Turn extends Study {
+/** The study's services plus the SQL handle and timestamp of one queued database job. */
+export interface UseCaseContext extends Study {
   sql: Sql;
   now: number;
   today: Day;
 }
 
-type Work<Args extends unknown[], Result> = (turn: Turn, ...args: Args) => Promise<Result>;
+type Work<Args extends unknown[], Result> = (context: UseCaseContext, ...args: Args) => Promise<Result>;
 
-function inTurn(enter: <Result>(database: Database, work: (sql: Sql) => Promise<Result>) => Promise<Result>) {
+function createUseCaseFactory(
+  enter: <Result>(database: Database, work: (sql: Sql) => Promise<Result>) => Promise<Result>,
+) {
   return <Args extends unknown[], Result>(work: Work<Args, Result>) =>
     (study: Study, ...args: Args): Promise<Result> => {
       // Taken before waiting in the queue: what counts is when the student acted.
@@ -43,13 +45,13 @@ function inTurn(enter: <Result>(database: Database, work: (sql: Sql) => Promise<
 }
 
 /** A use case that only reads. */
-export const view = inTurn((database, work) => database.read(work));
+export const view = createUseCaseFactory((database, work) => database.read(work));
 
 /** A use case that is one transaction, after which screens refresh. */
-export const command = inTurn((database, work) => database.write(work));
+export const command = createUseCaseFactory((database, work) => database.write(work));
 
 /** A transaction whose result no other screen shows. */
-export const quietCommand = inTurn((database, work) => database.write(work, { quiet: true }));
+export const quietCommand = createUseCaseFactory((database, work) => database.write(work, { quiet: true }));
 
 /** Scores stored answers by this app's keys. Answers to questions that it lacks keep their stored result. */
 export async function rescore(sql: Sql, catalog: Catalog, questionIds: string[]): Promise<void> {
@@ -63,13 +65,13 @@ export async function rescore(sql: Sql, catalog: Catalog, questionIds: string[])
 export function openStudy(parts: Omit<Study, "deviceId">): Promise<Study> {
   const { database, catalog, newId } = parts;
   return database.write(async (sql) => {
-    if ((await readFact(sql, "keysVersion")) !== catalog.keysVersion) {
+    if ((await readMetadata(sql, "keysVersion")) !== catalog.keysVersion) {
       await rescore(sql, catalog, await answeredQuestionIds(sql));
-      await writeFact(sql, "keysVersion", catalog.keysVersion);
+      await writeMetadata(sql, "keysVersion", catalog.keysVersion);
     }
-    const knownId = await readFact(sql, "deviceId");
+    const knownId = await readMetadata(sql, "deviceId");
     const deviceId = knownId ?? newId();
-    if (!knownId) await writeFact(sql, "deviceId", deviceId);
+    if (!knownId) await writeMetadata(sql, "deviceId", deviceId);
     return { ...parts, deviceId };
   });
 }

@@ -5,7 +5,7 @@ export type ToneName = "brand" | "quant" | "reading" | "verbal" | "right" | "wro
 /** Text is set in `text`, or in `onFill` over `fill`: only those pairs pass WCAG AA. */
 export type Tone = Record<"fill" | "onFill" | "edge" | "wash" | "text", string>;
 
-type Surface = "page" | "panel" | "well" | "paper" | "paperGrid" | "scrim" | "bannerGlaze";
+type Surface = "page" | "panel" | "well" | "paper" | "paperGrid" | "scrim" | "bannerGlaze" | "highlight";
 type Mark = "ink" | "inkSoft" | "inkFaint" | "line" | "lineEdge" | "control" | "onBanner";
 
 export interface Palette extends Record<Surface | Mark, string> {
@@ -18,6 +18,7 @@ export const lightPalette: Palette = {
   scrim: "#0F152699",
   onBanner: "#FFFFFF",
   bannerGlaze: "#0F152633",
+  highlight: "#FFE88A",
   page: "#F4F7FC",
   panel: "#FFFFFF",
   well: "#E9EEF7",
@@ -46,6 +47,7 @@ export const darkPalette: Palette = {
   scrim: "#000000B3",
   onBanner: "#FFFFFF",
   bannerGlaze: "#0F152640",
+  highlight: "#5E4D12",
   page: "#0F1526",
   panel: "#1A2238",
   well: "#252F4A",

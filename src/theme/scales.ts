@@ -6,3 +6,5 @@ export const TOUCH_TARGET = 44;
 
 /** The signature outline, which thickens along the bottom in place of a shadow. */
 export const raisedEdge = { borderWidth: 2, borderBottomWidth: 4 } as const;
+
+export const TAB_RAIL_WIDTH = 104;

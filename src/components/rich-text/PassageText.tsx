@@ -1,18 +1,16 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import type { RichText } from "@/catalog/rich-text";
+import { Pressable, StyleSheet, Text, View } from "react-native";
+import type { Block, RichText, Span } from "@/catalog/rich-text";
+import { splitSentences } from "@/catalog/sentences";
 import { AppText } from "@/components/AppText";
 import { space, typeScale, usePalette } from "@/theme";
-import { RichBlock } from "./RichBlocks";
+import { isText } from "./boxes";
+import { runElements } from "./run-elements";
+import { typeset } from "./typeset";
 import { useFontScale } from "./use-font-scale";
 import { VerseLine } from "./VerseLine";
 
 const NUMBERED_LINE_STEP = 5;
-
-const countParagraphs = (blocks: RichText) => blocks.filter((block) => block.kind === "paragraph").length;
-
-const countVerseLines = (blocks: RichText) =>
-  blocks.reduce((sum, block) => sum + (block.kind === "stanza" ? block.lines.length : 0), 0);
 
 interface GutterRowProps {
   unit: "Paragraph" | "Line";
@@ -23,6 +21,8 @@ interface GutterRowProps {
 function GutterRow({ unit, number, children }: GutterRowProps) {
   const palette = usePalette();
   const width = space.lg * useFontScale("caption");
+  const paddingTop =
+    ((typeScale.passage.lineHeight - typeScale.caption.lineHeight) / 2) * useFontScale("passage");
   return (
     <View style={styles.row}>
       {number === undefined ? (
@@ -33,7 +33,7 @@ function GutterRow({ unit, number, children }: GutterRowProps) {
           color={palette.inkFaint}
           role="group"
           aria-label={`${unit} ${number}`}
-          style={[styles.number, { width }]}
+          style={[styles.number, { width, paddingTop }]}
         >
           {number}
         </AppText>
@@ -43,31 +43,65 @@ function GutterRow({ unit, number, children }: GutterRowProps) {
   );
 }
 
-export const PassageText = memo(function PassageText({ title, body }: { title: string; body: RichText }) {
-  const isPoem = countVerseLines(body) > 0;
+/** The units that can be highlighted: a paragraph's sentences, or a stanza's lines. */
+function getSegments(block: Block): Span[][] {
+  if (block.kind === "stanza") return block.lines;
+  return block.kind === "paragraph" ? splitSentences(block.spans) : [];
+}
+
+interface PassageTextProps {
+  title: string;
+  body: RichText;
+  /** Segment indexes, counted across the whole passage. */
+  highlightedIndexes?: readonly number[];
+  onPressSegment?: (index: number) => void;
+}
+
+export const PassageText = memo(function PassageText({
+  title,
+  body,
+  highlightedIndexes,
+  onPressSegment,
+}: PassageTextProps) {
+  const { highlight } = usePalette();
+  const segmentsByBlock = body.map(getSegments);
+  const getSegmentProps = (index: number) => ({
+    style: highlightedIndexes?.includes(index) && { backgroundColor: highlight },
+    onPress: onPressSegment && (() => onPressSegment(index)),
+  });
   return (
     <View style={styles.passage}>
       <AppText type="heading" role="heading">
         {title}
       </AppText>
-      {body.map((block, index) => {
-        const before = body.slice(0, index);
-        if (block.kind !== "stanza") {
-          const number = block.kind === "paragraph" && !isPoem ? countParagraphs(before) + 1 : undefined;
+      {segmentsByBlock.map((segments, blockIndex) => {
+        const firstIndex = segmentsByBlock.slice(0, blockIndex).flat().length;
+        if (body[blockIndex]?.kind !== "stanza") {
           return (
-            <GutterRow key={index} unit="Paragraph" number={number}>
-              <RichBlock block={block} type="passage" />
+            <GutterRow key={blockIndex} unit="Paragraph" number={blockIndex + 1}>
+              <AppText type="passage">
+                {segments.map((spans, offset) => (
+                  <Text key={offset} suppressHighlighting {...getSegmentProps(firstIndex + offset)}>
+                    {runElements(typeset(spans).filter(isText))}
+                  </Text>
+                ))}
+              </AppText>
             </GutterRow>
           );
         }
-        const firstLine = countVerseLines(before) + 1;
         return (
-          <View key={index}>
-            {block.lines.map((spans, offset) => {
-              const line = firstLine + offset;
+          <View key={blockIndex}>
+            {segments.map((spans, offset) => {
+              const lineNumber = firstIndex + offset + 1;
               return (
-                <GutterRow key={line} unit="Line" number={line % NUMBERED_LINE_STEP === 0 ? line : undefined}>
-                  <VerseLine spans={spans} type="passage" />
+                <GutterRow
+                  key={offset}
+                  unit="Line"
+                  number={lineNumber % NUMBERED_LINE_STEP === 0 ? lineNumber : undefined}
+                >
+                  <Pressable accessible={false} tabIndex={-1} {...getSegmentProps(firstIndex + offset)}>
+                    <VerseLine spans={spans} type="passage" />
+                  </Pressable>
                 </GutterRow>
               );
             })}
@@ -81,6 +115,6 @@ export const PassageText = memo(function PassageText({ title, body }: { title: s
 const styles = StyleSheet.create({
   passage: { gap: space.lg },
   row: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
-  number: { lineHeight: typeScale.passage.lineHeight, textAlign: "right" },
+  number: { textAlign: "right" },
   text: { flex: 1 },
 });

@@ -1,0 +1,28 @@
+import { registerRootComponent } from "expo";
+import { createRoot } from "../app/create-root";
+import { BrowserDateField } from "./BrowserDateField";
+import { browserReminders } from "./browser-reminders";
+import { browserSharing } from "./browser-sharing";
+import { getDevTime } from "./dev-clock";
+import { createDevCloud } from "./dev-cloud";
+import { connectWithDevOptions } from "./dev-connection";
+import { getDevContent } from "./dev-content";
+import { mountDevDrawer } from "./dev-drawer";
+import { createLocalPassStore } from "./local-pass-store";
+import { acquireTabLock } from "./tab-lock";
+
+const tabLock = acquireTabLock();
+
+registerRootComponent(
+  createRoot({
+    connectToSqlite: () => tabLock.then(connectWithDevOptions),
+    content: getDevContent(),
+    now: getDevTime,
+    createPassStore: createLocalPassStore,
+    cloud: createDevCloud(),
+    reminders: browserReminders,
+    documentSharing: browserSharing,
+    DateField: BrowserDateField,
+  }),
+);
+mountDevDrawer();

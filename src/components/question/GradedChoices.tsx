@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { spokenSpans } from "@/catalog/spoken";
+import type { Question } from "@/catalog/types";
+import { joinWithDots } from "@/lib/format-text";
+import { CHOICE_LETTERS } from "@/rules/exam";
+import type { Marks } from "@/rules/marks";
+import { space, usePalette } from "@/theme";
+import { AppText, Column, Icon } from "../kit";
+import { SpanLine } from "../rich-text/SpanLine";
+import { ChoiceContent, getChoiceStyle } from "./ChoiceContent";
+import { OUTCOME_STYLES } from "./outcome-styles";
+
+export function GradedChoices({ question, marks }: { question: Question; marks: Marks }) {
+  const palette = usePalette();
+  return (
+    <Column gap="sm" role="list" aria-label="Answer choices">
+      {question.choices.map((spans, index) => {
+        const isKey = index === question.correctIndex;
+        const ruledOut = marks.eliminated.includes(index);
+        const tone = isKey ? "right" : index === marks.choice ? "wrong" : undefined;
+        const status = joinWithDots(
+          index === marks.choice && "Your answer",
+          isKey && "Correct",
+          ruledOut && "Ruled out",
+        );
+        return (
+          <View
+            key={index}
+            accessible
+            role="listitem"
+            aria-label={`${CHOICE_LETTERS[index]}, ${spokenSpans(spans)}. ${status}`}
+            style={[getChoiceStyle(palette, tone), styles.choice, !tone && { borderColor: palette.line }]}
+          >
+            <ChoiceContent index={index} tone={tone}>
+              <SpanLine spans={spans} struck={ruledOut} color={tone ? undefined : palette.inkSoft} />
+              {tone && (
+                <AppText type="caption" color={palette.tones[tone].text}>
+                  {status}
+                </AppText>
+              )}
+            </ChoiceContent>
+            {tone && <Icon name={OUTCOME_STYLES[tone].icon} size={24} color={palette.tones[tone].text} />}
+          </View>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { paddingRight: space.md } });

@@ -1,0 +1,44 @@
+import type { ReactNode, Ref } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { space, useBreakpoints, usePalette } from "@/theme";
+import { PassagePane } from "./PassagePane";
+
+interface QuestionPanesProps {
+  attemptId: string;
+  passageId: string | null;
+  children: ReactNode;
+  /** Comes after the question, outside its scroll area. */
+  dock?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The same tree at every width, so that rotating the device remounts neither the passage nor the pad. */
+export function QuestionPanes({ attemptId, passageId, children, dock, scrollRef }: QuestionPanesProps) {
+  const { isTablet } = useBreakpoints();
+  const { line } = usePalette();
+  return (
+    <View style={[styles.panes, isTablet && styles.sideBySide, { borderColor: line }]}>
+      {!!passageId && <PassagePane key={passageId} attemptId={attemptId} passageId={passageId} />}
+      <View role="region" aria-label="Question" style={styles.question}>
+        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+      {dock}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, borderTopWidth: 1, overflow: "hidden" },
+  sideBySide: { flexDirection: "row" },
+  question: { flex: 1 },
+  content: {
+    width: "100%",
+    maxWidth: 960,
+    alignSelf: "center",
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+    gap: space.md,
+  },
+});

@@ -1,0 +1,129 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { SECTION_NAMES } from "@/catalog/topics";
+import {
+  AppText,
+  Column,
+  Grid,
+  IconTile,
+  Meter,
+  Page,
+  Panel,
+  RaisedButton,
+  SECTION_ICONS,
+  Icon,
+} from "@/components/kit";
+import { LimitOffer } from "@/components/LimitOffer";
+import { useAppNavigation } from "@/hooks/navigation";
+import { useStudyMutation } from "@/hooks/use-study";
+import { formatCount, joinWithDots } from "@/lib/format-text";
+import type { Attempt } from "@/storage/schema";
+import type { Shortfall } from "@/study/access";
+import { sectionTargetOf } from "@/study/own-attempts";
+import { startSection, takeBreak } from "@/study/sections";
+import { usePalette } from "@/theme";
+import { CountdownRing } from "@/components/timer/CountdownRing";
+import { useAutoStart } from "./use-auto-start";
+
+function SectionTracker({ attempt: { sections, currentSection } }: { attempt: Attempt }) {
+  return (
+    <Grid columns={sections.length} gap="xs">
+      {sections.map(
+        ({ section }, index) =>
+          section && (
+            <Column key={index} gap="xs">
+              <Meter
+                label={`Section ${index + 1}, ${SECTION_NAMES[section]}`}
+                tone={section}
+                value={Number(index < currentSection)}
+                max={1}
+              />
+              <Column style={styles.centered}>
+                <Icon name={index < currentSection ? "lock-closed" : SECTION_ICONS[section]} size={16} />
+                <AppText type="caption" soft={index !== currentSection} numberOfLines={1}>
+                  {SECTION_NAMES[section]}
+                </AppText>
+              </Column>
+            </Column>
+          ),
+      )}
+    </Grid>
+  );
+}
+
+export function Interstitial({ attempt }: { attempt: Attempt }) {
+  const navigation = useAppNavigation();
+  const { tones } = usePalette();
+  const [shortfall, setShortfall] = useState<Shortfall | null>(null);
+  const startNextSection = useStudyMutation(startSection, setShortfall);
+  const startBreak = useStudyMutation(takeBreak);
+  const target = sectionTargetOf(attempt);
+  const countdown = useAutoStart(attempt, () => startNextSection(target));
+  const closed = attempt.sections[attempt.currentSection - 1]?.section;
+  const next = attempt.sections[attempt.currentSection];
+  if (!closed || !next?.section) return null;
+  const offersBreak = attempt.kind === "full" && closed === "reading" && attempt.breakEndsAt === null;
+
+  return (
+    <Page
+      width="narrow"
+      body="centered"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {offersBreak && (
+            <RaisedButton
+              secondary
+              icon="cafe"
+              label="Take the 10-minute break"
+              onPress={() => startBreak(target)}
+            />
+          )}
+          <RaisedButton label="Start now" onPress={() => startNextSection(target)} />
+        </>
+      }
+    >
+      <Column gap="sm" style={styles.centered}>
+        <IconTile name={countdown?.isBreak ? "cafe" : "lock-closed"} tone={closed} size={64} />
+        <AppText type="title" role="heading" center>
+          {countdown?.isBreak ? "Break time" : `${SECTION_NAMES[closed]} is submitted`}
+        </AppText>
+        <AppText soft center>
+          {countdown?.isBreak
+            ? "Stand up, stretch and get some water."
+            : "Your answers are saved, and that section is locked."}
+        </AppText>
+      </Column>
+      <SectionTracker attempt={attempt} />
+      {shortfall ? (
+        <LimitOffer shortfall={shortfall} />
+      ) : (
+        <Panel tone={next.section} style={styles.centered}>
+          <Column style={styles.centered}>
+            <AppText type="overline" soft>
+              Up next
+            </AppText>
+            <AppText type="title" color={tones[next.section].text}>
+              {SECTION_NAMES[next.section]}
+            </AppText>
+            <AppText soft>
+              {joinWithDots(
+                formatCount(next.questionIds.length, "question"),
+                formatCount(next.minutes, "minute"),
+              )}
+            </AppText>
+          </Column>
+          {countdown ? (
+            <CountdownRing large label="Starts in" tone={next.section} {...countdown} />
+          ) : (
+            <AppText type="label" center>
+              The clock waits until you start.
+            </AppText>
+          )}
+        </Panel>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ centered: { alignItems: "center" } });

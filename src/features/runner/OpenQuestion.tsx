@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+import type { Question } from "@/catalog/types";
+import { AppText, Column, Row, Tag } from "@/components/kit";
+import { Stem } from "@/components/question/Stem";
+import { useSettings } from "@/hooks/use-study";
+import { HARDEST } from "@/rules/adaptive";
+import { space } from "@/theme";
+import { ChoiceRow } from "./ChoiceRow";
+import { FlagToggle } from "./FlagToggle";
+import { HintNote } from "./HintNote";
+import { useRunnerSession } from "./runner-session";
+
+interface OpenQuestionProps {
+  question: Question;
+  heading: string;
+  isRedo: boolean;
+  startsPassage: boolean;
+}
+
+export function OpenQuestion({ question, heading, isRedo, startsPassage }: OpenQuestionProps) {
+  const { showHints } = useSettings();
+  const { kind } = useRunnerSession().attempt;
+  return (
+    <>
+      <Row style={styles.top}>
+        <AppText type="label" role="heading" aria-live="polite" soft style={styles.heading}>
+          {heading}
+        </AppText>
+        {isRedo && <Tag label="Redo" icon="refresh" />}
+        {kind === "adaptive" && (
+          <Tag label={`Difficulty ${question.difficulty} of ${HARDEST}`} tone={question.section} />
+        )}
+        <FlagToggle />
+      </Row>
+      <Stem question={question} />
+      <Column gap="sm" role="radiogroup" aria-label="Answer choices">
+        {question.choices.map((spans, index) => (
+          <ChoiceRow key={index} index={index} spans={spans} />
+        ))}
+      </Column>
+      {showHints && <HintNote startsPassage={startsPassage} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ top: { marginBottom: -space.md }, heading: { flex: 1 } });

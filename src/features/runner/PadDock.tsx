@@ -1,0 +1,125 @@
+import { memo } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { FadeInDown, SlideInRight } from "react-native-reanimated";
+import { AppText, Icon, Row, type IconName } from "@/components/kit";
+import { ScratchPad } from "@/components/scratch-pad/ScratchPad";
+import { setPreferences, usePreferences, type PadSize } from "@/hooks/use-preferences";
+import type { SectionKind } from "@/rules/exam";
+import { space, TOUCH_TARGET, useBreakpoints, usePalette } from "@/theme";
+import { useRunnerSession } from "./runner-session";
+
+const resizePad = (section: SectionKind, size: PadSize) =>
+  setPreferences({ padSizes: { ...usePreferences.getState().padSizes, [section]: size } });
+
+const PadHandles = memo(function PadHandles({
+  section,
+  size,
+  isTablet,
+}: {
+  section: SectionKind;
+  size: PadSize;
+  isTablet: boolean;
+}) {
+  const handles: [label: string, icon: IconName, size: PadSize][] = [
+    ["Close scratch pad", isTablet ? "chevron-forward" : "chevron-down", "closed"],
+  ];
+  if (!isTablet)
+    handles.push(
+      size === "tall"
+        ? ["Make the pad shorter", "contract", "short"]
+        : ["Make the pad taller", "expand", "tall"],
+    );
+  return (
+    <Row style={styles.handles}>
+      {handles.map(([label, icon, next]) => (
+        <Pressable
+          key={label}
+          role="button"
+          aria-label={label}
+          onPress={() => resizePad(section, next)}
+          style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+        >
+          <Icon name={icon} size={22} />
+        </Pressable>
+      ))}
+    </Row>
+  );
+});
+
+/** Below the question on a phone. On a tablet it is to the right, over the question where a passage leaves no room. */
+export function PadDock({ questionId, section }: { questionId: string; section: SectionKind }) {
+  const session = useRunnerSession();
+  const { panel, lineEdge, line, well, inkSoft } = usePalette();
+  const { isTablet, isExtraWide } = useBreakpoints();
+  const size = usePreferences((preferences) => preferences.padSizes[section]);
+
+  if (size === "closed") {
+    return (
+      <Pressable
+        role="button"
+        aria-label="Open scratch pad"
+        onPress={() => resizePad(section, "short")}
+        style={({ pressed }) => [
+          styles.handle,
+          isTablet ? styles.sideTab : styles.bottomTab,
+          { backgroundColor: pressed ? well : panel, borderColor: line },
+        ]}
+      >
+        <Icon name="pencil" size={18} color={inkSoft} />
+        <AppText type={isTablet ? "caption" : "label"} soft>
+          {isTablet ? "Pad" : "Scratch pad"}
+        </AppText>
+        <Icon name={isTablet ? "chevron-back" : "chevron-up"} size={18} />
+      </Pressable>
+    );
+  }
+  const isReading = section === "reading";
+  const layoutStyle = !isTablet
+    ? styles[size]
+    : !isReading
+      ? styles.beside
+      : isExtraWide
+        ? styles.thirdColumn
+        : styles.over;
+  return (
+    <View style={layoutStyle}>
+      <Animated.View
+        entering={(isTablet ? SlideInRight : FadeInDown).duration(160)}
+        style={[styles.fill, isTablet ? styles.leftEdge : styles.topEdge, { borderColor: lineEdge }]}
+      >
+        <GestureHandlerRootView style={styles.fill}>
+          <ScratchPad
+            key={questionId}
+            ref={session.attachPad}
+            initialInk={session.getInk(questionId)}
+            onSave={(ink) => session.saveInk(questionId, ink)}
+            leading={<PadHandles section={section} size={size} isTablet={isTablet} />}
+          />
+        </GestureHandlerRootView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  short: { height: "29%", minHeight: 150 },
+  tall: { height: "56%" },
+  beside: { flex: 0.9, minWidth: 320 },
+  thirdColumn: { flex: 0.8, minWidth: 320 },
+  over: { position: "absolute", top: 0, right: 0, bottom: 0, width: "47%", minWidth: 320 },
+  leftEdge: { borderLeftWidth: 2 },
+  topEdge: { borderTopWidth: 2 },
+  handles: { gap: 0 },
+  handle: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+  },
+  pressed: { opacity: 0.6 },
+  bottomTab: { flexDirection: "row", borderTopWidth: 1 },
+  sideTab: { borderLeftWidth: 1 },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet } from "react-native";
+import { AppText, Icon, RaisedButton, Row } from "@/components/kit";
+import { getOutcomeStyle } from "@/components/question/outcome-styles";
+import { useCatalog } from "@/hooks/services";
+import { CHOICE_LETTERS } from "@/rules/exam";
+import type { Response } from "@/storage/schema";
+import { usePalette } from "@/theme";
+import { useMarks, useRunnerSession } from "./runner-session";
+
+function AnswerResult({ response }: { response: Response }) {
+  const { tones, inkSoft } = usePalette();
+  const { icon, tone } = getOutcomeStyle(response);
+  const color = tone ? tones[tone].text : inkSoft;
+  const key = CHOICE_LETTERS[useCatalog().facts(response.questionId)?.correctIndex ?? -1];
+  return (
+    <Row grow role="alert" aria-live="polite">
+      <Icon name={icon} size={28} color={color} />
+      <AppText type="strong" color={color} style={styles.words}>
+        {response.correct ? "That’s right!" : `The answer is ${key}`}
+      </AppText>
+    </Row>
+  );
+}
+
+export function PracticeFooter({ checkedResponse, onNext }: { checkedResponse?: Response; onNext(): void }) {
+  const session = useRunnerSession();
+  const hasChoice = useMarks((marks) => marks.choice !== null);
+  const isLast =
+    session.attempt.kind !== "adaptive" && session.attempt.position === session.questionIds.length - 1;
+  function leaveBlank() {
+    session.markQuestion({ type: "leaveBlank" });
+    session.checkAnswer();
+  }
+  return checkedResponse ? (
+    <Row key="checked">
+      <AnswerResult response={checkedResponse} />
+      <RaisedButton compact grow label={isLast ? "See results" : "Next"} onPress={onNext} />
+    </Row>
+  ) : (
+    <Row key="open">
+      <RaisedButton secondary compact grow label="Leave blank" onPress={leaveBlank} />
+      <RaisedButton compact grow label="Check" disabled={!hasChoice} onPress={session.checkAnswer} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });

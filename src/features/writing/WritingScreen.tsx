@@ -1,0 +1,97 @@
+import { useState } from "react";
+import type { PromptPair } from "@/catalog/types";
+import { Callout, ListRow, Page, QueryFallbackPage, RowGroup, TitledGroup } from "@/components/kit";
+import { LessonRows } from "@/components/SkillLessons";
+import { StepCard } from "@/components/StepCard";
+import type { RouteProps } from "@/hooks/navigation";
+import { useServices } from "@/hooks/services";
+import { useSettings, useStudentProfile, useStudyMutation, useStudyQuery } from "@/hooks/use-study";
+import { formatCount } from "@/lib/format-text";
+import { applyExtraTime } from "@/rules/deadlines";
+import { ESSAY_MINUTES, getWordCount } from "@/rules/essay";
+import { findPrompt, loadWriting, startEssay } from "@/study/essays";
+import { describeEssay } from "./essay-text";
+import { PromptPicker } from "./PromptPicker";
+
+export function WritingScreen({ navigation }: RouteProps<"Writing">) {
+  const { catalog, clock } = useServices().study;
+  const { level } = useStudentProfile();
+  const minutes = applyExtraTime(ESSAY_MINUTES, useSettings().extraTime);
+  const [openPair, setOpenPair] = useState<PromptPair | null>(null);
+  const query = useStudyQuery("writing", loadWriting, [level]);
+  const startDraft = useStudyMutation(startEssay, (essayId) => {
+    setOpenPair(null);
+    if (essayId) navigation.navigate("EssayEditor", { essayId });
+    else navigation.navigate("Pass");
+  });
+  if (!query.data) return <QueryFallbackPage query={query} onBack={navigation.goBack} />;
+  const { hasPass, draft, essays } = query.data;
+
+  return (
+    <Page title="Writing sample" onBack={navigation.goBack}>
+      <Callout
+        tone="reading"
+        icon="create"
+        title={`One of two prompts, ${minutes} minutes`}
+        text="On test day this comes first. It isn’t scored, but the schools you apply to will read it."
+      />
+      {draft && (
+        <StepCard
+          overline="Unfinished"
+          title="Your writing"
+          detail={`${formatCount(getWordCount(draft.body), "word")} so far`}
+          icon="timer"
+          tone="notice"
+          action="Resume"
+          onPress={() => navigation.navigate("EssayEditor", { essayId: draft.id })}
+        />
+      )}
+      {essays.length > 0 && (
+        <TitledGroup title="What you’ve written">
+          <RowGroup>
+            {essays.map((essay) => (
+              <ListRow
+                key={essay.id}
+                icon="document-text"
+                tone="reading"
+                title={findPrompt(catalog, essay)?.text ?? "Writing sample"}
+                detail={describeEssay(essay, clock)}
+                onPress={() => navigation.navigate("Essay", { essayId: essay.id })}
+              />
+            ))}
+          </RowGroup>
+        </TitledGroup>
+      )}
+      {!draft && (
+        <TitledGroup title="Prompts" note="Each pair stays hidden until you open it, as on test day.">
+          <RowGroup>
+            {catalog.getPromptPairs(level).map((pair, index) => {
+              const isLocked = !pair.free && !hasPass;
+              const isDone = essays.some((essay) => essay.promptPairId === pair.id);
+              return (
+                <ListRow
+                  key={pair.id}
+                  icon="create"
+                  tone="reading"
+                  title={`Pair ${index + 1}`}
+                  status={isLocked ? "locked" : isDone ? "done" : null}
+                  onPress={() => (isLocked ? navigation.navigate("Pass") : setOpenPair(pair))}
+                />
+              );
+            })}
+          </RowGroup>
+        </TitledGroup>
+      )}
+      <TitledGroup title="How to write one">
+        <LessonRows lessons={catalog.lessons(level).filter((lesson) => lesson.groupId === "writing")} />
+      </TitledGroup>
+      {openPair && (
+        <PromptPicker
+          pair={openPair}
+          onClose={() => setOpenPair(null)}
+          onStart={(promptIndex) => startDraft({ level, promptPairId: openPair.id, promptIndex })}
+        />
+      )}
+    </Page>
+  );
+}
