@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DAY_MS, SECOND_MS } from "@/rules/calendar";
 import { abandonAttempt } from "@/study/finish";
 import { ownOpenAttempts, sectionTargetOf } from "@/study/own-attempts";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MISTAKE_CAUSES } from "@/rules/retries";
 import { abandonAttempt } from "@/study/finish";
 import { saveHighlights } from "@/study/highlights";
