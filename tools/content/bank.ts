@@ -5,10 +5,11 @@ import { CONTENT_ROOT, readLedger, type Ledger } from "./ledgers";
 import { markdownFiles, readSources } from "./parse/read-sources";
 import { problemAt, reportProblems, type Problem } from "./problem";
 import { duplicateIdProblems } from "./rules/clones";
+import { findPromptProblems } from "./rules/prompts";
 import { shapeFaults } from "./rules/shape";
 import { getStudyItems, type LessonFile, type QuestionFile, type Sources } from "./source";
 
-export const shardIdOf = ({ file }: QuestionFile): string => file.replace(/\.md$/, "").split(path.sep).slice(-3).join("-");
+export const shardIdOf = ({ file }: QuestionFile): string => file.replace(/\.md$/i, "").split(path.sep).slice(-3).join("-");
 
 const LESSON_ORDER = ["strategy", ...SKILL_IDS, "writing"];
 
@@ -30,6 +31,7 @@ export function loadSoundBank(paths?: string[]): Sources {
   const misshapen = bank.questionFiles
     .flatMap((file) => file.questions)
     .flatMap((question) => shapeFaults(question).map((fault) => problemAt(question, "shape", `${question.id}: ${fault}`)));
-  if (!reportProblems([...bank.problems, ...misshapen])) process.exit(1);
+  const promptProblems = bank.promptFiles.flatMap(findPromptProblems);
+  if (!reportProblems([...bank.problems, ...misshapen, ...promptProblems])) process.exit(1);
   return bank;
 }

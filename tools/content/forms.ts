@@ -15,7 +15,7 @@ const SECTION_FILES: [SectionKind, RegExp][] = [
 const PASSAGES_A_DRILL = 2;
 
 const folderOf = ({ file }: QuestionFile) => path.basename(path.dirname(file));
-const nameOf = ({ file }: QuestionFile) => path.basename(file, ".md");
+const nameOf = ({ file }: QuestionFile) => path.parse(file).name;
 
 function sectionOf(section: SectionKind, files: QuestionFile[]): FormSection {
   const synonymsFirst = [...files].sort((a, b) => Number(nameOf(a) === "analogies") - Number(nameOf(b) === "analogies"));

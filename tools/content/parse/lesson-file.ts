@@ -41,7 +41,7 @@ export function parseLessonFile(file: string, front: Yaml, nodes: RootContent[])
   if (unexpectedPart) throw new SourceError(unexpectedPart.line, '"##" starts only an Example or the final Recap; use "###" for a subheading');
   if (recapPart?.title !== "Recap") throw new SourceError(recapPart?.line ?? 1, 'a lesson must end with a "## Recap" part');
 
-  const id = `lesson-${path.basename(file, ".md")}`;
+  const id = `lesson-${path.parse(file).name}`;
   const examples = exampleParts.map((part, index) => parseExample(file, `${id}.${index + 1}`, part));
   const lessonText = { body: blocksOf(lead), examples, recap: blocksOf(recapPart.nodes) };
   const wordCount = countWords(lessonText);

@@ -15,7 +15,7 @@ export function markdownFiles(paths: string[]): string[] {
   return paths.flatMap((entry) =>
     statSync(entry, { throwIfNoEntry: false })?.isDirectory()
       ? readdirSync(entry, { recursive: true, encoding: "utf8" })
-          .filter((name) => name.endsWith(".md"))
+          .filter((name) => name.toLowerCase().endsWith(".md"))
           .sort((a, b) => a.localeCompare(b, "en", { numeric: true }))
           .map((name) => path.join(entry, name))
       : entry,

@@ -55,7 +55,7 @@ function findLessonFaults({ file, groupId, skillId, levels, wordCount, body, exa
   const isRecapValid = recap.length === 1 && recapList?.kind === "list" && !recapList.ordered && recapList.items.length === 2;
   return [
     ...faultsWhere(
-      [!new RegExp(`^${namePrefix}-\\d+\\.md$`).test(path.basename(file)), `the file name must be ${namePrefix}-N.md`],
+      [!new RegExp(`^${namePrefix}-\\d+$`).test(path.parse(file).name), `the file name must be ${namePrefix}-N.md`],
       [onlyLevel && levels.some((level) => level !== onlyLevel), `${skillId} is tested only at the ${onlyLevel} level`],
       [wordCount < MIN_WORD_COUNT || wordCount > MAX_WORD_COUNT, `has ${wordCount} words, and needs ${MIN_WORD_COUNT} to ${MAX_WORD_COUNT}`],
       [body[0]?.kind !== "paragraph", "the body must start with a paragraph, which is the lesson's preview"],
