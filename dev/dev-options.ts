@@ -5,6 +5,10 @@ export interface DevOptions {
   clockOffsetMs: number;
   /** Replaces all data with a sample student who has this many responses, at the next launch. */
   sampleResponseCount: number | null;
+  /** Charges the sample student's questions to the free allowance, up to its total. */
+  isSampleStudentFree: boolean;
+  /** Stores the largest text size at launch, so that it also applies to onboarding. */
+  hasLargestText: boolean;
   /** Adds a 20-question full test to each level. */
   hasShortTest: boolean;
   /** The origin of the loopback Drive server. Empty disables the cloud. */
@@ -19,6 +23,8 @@ export interface DevOptions {
 const DEFAULT_OPTIONS: DevOptions = {
   clockOffsetMs: 0,
   sampleResponseCount: null,
+  isSampleStudentFree: false,
+  hasLargestText: false,
   hasShortTest: false,
   driveUrl: "",
   driveAccount: "student",

@@ -3,6 +3,7 @@ import { createCatalog, type Catalog } from "@/catalog/catalog";
 import type { TopicId } from "@/catalog/topics";
 import type { QuestionFacts, TestForm } from "@/catalog/types";
 import { getLocalDay } from "@/device/local-day";
+import { FREE_IN_ALL } from "@/rules/allowance";
 import { DAY_MS, shiftDay } from "@/rules/calendar";
 import { seededChance, shuffled } from "@/rules/chance";
 import { SECONDS_PER_QUESTION } from "@/rules/exam";
@@ -16,6 +17,7 @@ import { refreshStandings } from "@/storage/standings";
 import { loadHome } from "@/study/home";
 import { finishLesson } from "@/study/lessons";
 import { enroll } from "@/study/profile";
+import { TEXT_SCALES, updateSettings } from "@/study/settings";
 import { openStudy } from "@/study/study";
 import { getDevTime } from "./dev-clock";
 
@@ -117,21 +119,34 @@ function simulateHistory(catalog: Catalog, responseCount: number, now: number, d
   return { attempts, responses, sightings: [...sightings.values()] };
 }
 
-/** Replaces all data with an Upper Level student in week 4 of 8, who has at least `responseCount` responses. */
-export async function seedSampleStudent(connection: SqlConnection, responseCount: number): Promise<void> {
-  const now = getDevTime();
-  let simulatedTime = now - PLAN_DAYS_ELAPSED * DAY_MS;
+async function openDevStudy(connection: SqlConnection, now: () => number) {
   const database = await openDatabase(connection);
-  const catalog = createCatalog(contentBundle);
-  const clock = { now: () => simulatedTime, dayAt: getLocalDay };
-  const study = await openStudy({
+  return openStudy({
     database,
-    catalog,
-    clock,
+    catalog: createCatalog(contentBundle),
+    clock: { now, dayAt: getLocalDay },
     chance: Math.random,
     newId: () => crypto.randomUUID(),
   });
+}
+
+export async function seedLargestText(connection: SqlConnection): Promise<void> {
+  await updateSettings(await openDevStudy(connection, getDevTime), { textScale: TEXT_SCALES.largest });
+}
+
+/** Replaces all data with an Upper Level student in week 4 of 8, who has at least `responseCount` responses. */
+export async function seedSampleStudent(
+  connection: SqlConnection,
+  responseCount: number,
+  isFree: boolean,
+): Promise<void> {
+  const now = getDevTime();
+  let simulatedTime = now - PLAN_DAYS_ELAPSED * DAY_MS;
+  const study = await openDevStudy(connection, () => simulatedTime);
+  const { database, catalog } = study;
   const { attempts, responses, sightings } = simulateHistory(catalog, responseCount, now, study.deviceId);
+
+  if (isFree) for (const sighting of sightings.slice(-FREE_IN_ALL)) sighting.kind = "free";
 
   await database.write(async (sql) => {
     await eraseWork(sql);

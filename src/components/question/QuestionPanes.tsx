@@ -7,22 +7,30 @@ interface QuestionPanesProps {
   attemptId: string;
   passageId: string | null;
   children: ReactNode;
+  /** Directly below the question, and kept in view when the question scrolls. */
+  hint?: ReactNode;
   /** Comes after the question, outside its scroll area. */
   dock?: ReactNode;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** The same tree at every width, so that rotating the device remounts neither the passage nor the pad. */
-export function QuestionPanes({ attemptId, passageId, children, dock, scrollRef }: QuestionPanesProps) {
+export function QuestionPanes({ attemptId, passageId, children, hint, dock, scrollRef }: QuestionPanesProps) {
   const { isTablet } = useBreakpoints();
   const { line } = usePalette();
   return (
     <View style={[styles.panes, isTablet && styles.sideBySide, { borderColor: line }]}>
       {!!passageId && <PassagePane key={passageId} attemptId={attemptId} passageId={passageId} />}
       <View role="region" aria-label="Question" style={styles.question}>
-        <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
+        {hint}
       </View>
       {dock}
     </View>
@@ -32,6 +40,7 @@ export function QuestionPanes({ attemptId, passageId, children, dock, scrollRef 
 const styles = StyleSheet.create({
   panes: { flex: 1, borderTopWidth: 1, overflow: "hidden" },
   sideBySide: { flexDirection: "row" },
+  scroller: { flexGrow: 0 },
   question: { flex: 1 },
   content: {
     width: "100%",

@@ -87,12 +87,9 @@ export function ProgressScreen() {
     >
       <GradientBanner>
         <Grid columns={3} gap="sm">
-          <BannerMetric label="Questions done" value={formatInteger(totals.answered)} />
-          <BannerMetric
-            label="Right on first try"
-            value={formatAccuracy(getTopicAccuracy(topics, TOPIC_IDS))}
-          />
-          <BannerMetric label="Mistakes fixed" value={formatInteger(totals.fixed)} />
+          <BannerMetric label="Questions" value={formatInteger(totals.answered)} />
+          <BannerMetric label="Accuracy" value={formatAccuracy(getTopicAccuracy(topics, TOPIC_IDS))} />
+          <BannerMetric label="Misses fixed" value={formatInteger(totals.fixed)} />
         </Grid>
       </GradientBanner>
       <Grid columns={3} gap="sm">

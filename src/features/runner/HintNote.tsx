@@ -1,27 +1,40 @@
 import { memo } from "react";
-import { Callout } from "@/components/kit";
+import { StyleSheet } from "react-native";
+import { AppText, Icon, Row } from "@/components/kit";
 import { useClockValue } from "@/hooks/use-clock";
+import { SECOND_MS } from "@/rules/calendar";
 import { guessWorth, hintFor } from "@/rules/coaching";
+import { corner, space, usePalette } from "@/theme";
 import { useMarks, useRunnerSession } from "./runner-session";
 
 export const HintNote = memo(function HintNote({ startsPassage }: { startsPassage: boolean }) {
   const session = useRunnerSession();
+  const { wash, text: color } = usePalette().tones.notice;
   const marks = useMarks((current) => current);
-  const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now)), 1000);
+  const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now)), SECOND_MS);
   if (!hint) return null;
-  if (hint === "guess") {
-    const ruledOut = marks.eliminated.length;
-    const text = `With ${ruledOut} wrong choices ruled out, a guess earns ${guessWorth(ruledOut).toFixed(2)} points on average.`;
-    return <Callout announce tone="notice" icon="bulb" title="Worth a guess" text={text} />;
-  }
-  const lead = startsPassage ? "Take the time you need to read. After that, if" : "If";
+  const skipText = startsPassage
+    ? "Done reading and still stuck? It’s fine to skip."
+    : "It’s fine to skip. A blank saves time.";
   return (
-    <Callout
-      announce
-      tone="notice"
-      icon="bulb"
-      title="It’s fine to skip"
-      text={`${lead} you can’t rule out any choice, a guess gains nothing on average, and a blank saves time.`}
-    />
+    <Row role="alert" aria-live="polite" style={[styles.hint, { backgroundColor: wash }]}>
+      <Icon name="bulb" size={18} color={color} />
+      <AppText type="label" color={color} style={styles.text}>
+        {hint === "guess"
+          ? `Worth a guess: +${guessWorth(marks.eliminated.length).toFixed(2)} points on average`
+          : skipText}
+      </AppText>
+    </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  hint: {
+    marginHorizontal: space.lg,
+    marginVertical: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: corner.md,
+  },
+  text: { flex: 1 },
 });

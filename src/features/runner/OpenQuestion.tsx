@@ -2,23 +2,19 @@ import { StyleSheet } from "react-native";
 import type { Question } from "@/catalog/types";
 import { AppText, Column, Row, Tag } from "@/components/kit";
 import { Stem } from "@/components/question/Stem";
-import { useSettings } from "@/hooks/use-study";
 import { HARDEST } from "@/rules/adaptive";
 import { space } from "@/theme";
 import { ChoiceRow } from "./ChoiceRow";
 import { FlagToggle } from "./FlagToggle";
-import { HintNote } from "./HintNote";
 import { useRunnerSession } from "./runner-session";
 
 interface OpenQuestionProps {
   question: Question;
   heading: string;
   isRedo: boolean;
-  startsPassage: boolean;
 }
 
-export function OpenQuestion({ question, heading, isRedo, startsPassage }: OpenQuestionProps) {
-  const { showHints } = useSettings();
+export function OpenQuestion({ question, heading, isRedo }: OpenQuestionProps) {
   const { kind } = useRunnerSession().attempt;
   return (
     <>
@@ -38,7 +34,6 @@ export function OpenQuestion({ question, heading, isRedo, startsPassage }: OpenQ
           <ChoiceRow key={index} index={index} spans={spans} />
         ))}
       </Column>
-      {showHints && <HintNote startsPassage={startsPassage} />}
     </>
   );
 }

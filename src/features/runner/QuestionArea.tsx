@@ -5,8 +5,10 @@ import { QuestionPanes } from "@/components/question/QuestionPanes";
 import { WorkedAnswer } from "@/components/question/WorkedAnswer";
 import { formatQuestionNumber } from "@/components/ResumeCard";
 import { useCatalog } from "@/hooks/services";
+import { useSettings } from "@/hooks/use-study";
 import type { Response } from "@/storage/schema";
 import { useBreakpoints } from "@/theme";
+import { HintNote } from "./HintNote";
 import { OpenQuestion } from "./OpenQuestion";
 import { PadDock } from "./PadDock";
 import { useRunnerSession, useRunnerState } from "./runner-session";
@@ -21,6 +23,10 @@ export function QuestionArea({ checkedResponse, isRedo }: { checkedResponse?: Re
   const hasTwoColumns = useTwoColumnExplanation(question.passageId);
   const scrollRef = useScrollReset(question.id);
   const scrolledResponseId = useRef<string>(null);
+  const { showHints } = useSettings();
+  const startsPassage =
+    question.passageId !== null &&
+    question.passageId !== catalog.facts(questionIds[position - 1] ?? "")?.passageId;
   const heading = formatQuestionNumber(attempt, position);
 
   /** Scrolls once per response, leaving the graded choices visible above the explanation. */
@@ -36,6 +42,7 @@ export function QuestionArea({ checkedResponse, isRedo }: { checkedResponse?: Re
       attemptId={attempt.id}
       passageId={question.passageId}
       scrollRef={scrollRef}
+      hint={showHints && !checkedResponse && <HintNote startsPassage={startsPassage} />}
       dock={!checkedResponse && <PadDock questionId={question.id} section={question.section} />}
     >
       {checkedResponse ? (
@@ -47,15 +54,7 @@ export function QuestionArea({ checkedResponse, isRedo }: { checkedResponse?: Re
           onExplanationLayout={scrollToExplanation}
         />
       ) : (
-        <OpenQuestion
-          question={question}
-          heading={heading}
-          isRedo={isRedo}
-          startsPassage={
-            question.passageId !== null &&
-            question.passageId !== catalog.facts(questionIds[position - 1] ?? "")?.passageId
-          }
-        />
+        <OpenQuestion question={question} heading={heading} isRedo={isRedo} />
       )}
     </QuestionPanes>
   );

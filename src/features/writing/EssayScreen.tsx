@@ -92,7 +92,7 @@ export function EssayScreen({
           {essay.body}
         </AppText>
       </Panel>
-      <TitledGroup title="Check your work" note="Read it once, and tick only what is true.">
+      <TitledGroup title="Check your work" note="Read it once, and check only what is true.">
         <RowGroup>
           {Object.entries(CHECKLIST_ITEMS[prompt?.kind ?? "general"]).map(([itemId, label]) => (
             <ChecklistRow

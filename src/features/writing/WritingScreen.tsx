@@ -1,6 +1,18 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import type { PromptPair } from "@/catalog/types";
-import { Callout, ListRow, Page, QueryFallbackPage, RowGroup, TitledGroup } from "@/components/kit";
+import {
+  AppText,
+  Callout,
+  Grid,
+  Icon,
+  ListRow,
+  Page,
+  Panel,
+  QueryFallbackPage,
+  RowGroup,
+  TitledGroup,
+} from "@/components/kit";
 import { LessonRows } from "@/components/SkillLessons";
 import { StepCard } from "@/components/StepCard";
 import type { RouteProps } from "@/hooks/navigation";
@@ -10,12 +22,42 @@ import { formatCount } from "@/lib/format-text";
 import { applyExtraTime } from "@/rules/deadlines";
 import { ESSAY_MINUTES, getWordCount } from "@/rules/essay";
 import { findPrompt, loadWriting, startEssay } from "@/study/essays";
+import { space, useBreakpoints, usePalette } from "@/theme";
 import { describeEssay } from "./essay-text";
 import { PromptPicker } from "./PromptPicker";
+
+const PAIR_ICONS = { new: "create", done: "checkmark-circle", locked: "lock-closed" } as const;
+
+function PairTile({
+  title,
+  status,
+  onPress,
+}: {
+  title: string;
+  status: keyof typeof PAIR_ICONS;
+  onPress(): void;
+}) {
+  const { text } = usePalette().tones[status === "locked" ? "notice" : "reading"];
+  return (
+    <Panel
+      tone={status === "locked" ? undefined : "reading"}
+      tinted={status === "done"}
+      label={status === "new" ? title : `${title}, ${status}`}
+      style={styles.tile}
+      onPress={onPress}
+    >
+      <Icon name={PAIR_ICONS[status]} color={text} />
+      <AppText type="label" center>
+        {title}
+      </AppText>
+    </Panel>
+  );
+}
 
 export function WritingScreen({ navigation }: RouteProps<"Writing">) {
   const { catalog, clock } = useServices().study;
   const { level } = useStudentProfile();
+  const { isTablet } = useBreakpoints();
   const minutes = applyExtraTime(ESSAY_MINUTES, useSettings().extraTime);
   const [openPair, setOpenPair] = useState<PromptPair | null>(null);
   const query = useStudyQuery("writing", loadWriting, [level]);
@@ -64,22 +106,20 @@ export function WritingScreen({ navigation }: RouteProps<"Writing">) {
       )}
       {!draft && (
         <TitledGroup title="Prompts" note="Each pair stays hidden until you open it, as on test day.">
-          <RowGroup>
+          <Grid gap="sm" columns={isTablet ? 5 : 4}>
             {catalog.getPromptPairs(level).map((pair, index) => {
               const isLocked = !pair.free && !hasPass;
               const isDone = essays.some((essay) => essay.promptPairId === pair.id);
               return (
-                <ListRow
+                <PairTile
                   key={pair.id}
-                  icon="create"
-                  tone="reading"
                   title={`Pair ${index + 1}`}
-                  status={isLocked ? "locked" : isDone ? "done" : null}
+                  status={isLocked ? "locked" : isDone ? "done" : "new"}
                   onPress={() => (isLocked ? navigation.navigate("Pass") : setOpenPair(pair))}
                 />
               );
             })}
-          </RowGroup>
+          </Grid>
         </TitledGroup>
       )}
       <TitledGroup title="How to write one">
@@ -95,3 +135,13 @@ export function WritingScreen({ navigation }: RouteProps<"Writing">) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+  },
+});

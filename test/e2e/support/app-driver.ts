@@ -5,6 +5,7 @@ import type { TabParams } from "@/hooks/navigation";
 import { CHOICE_LETTERS, type ExamLevel } from "@/rules/exam";
 import type { Outcome } from "@/rules/scoring";
 import { DEV_OPTIONS_KEY, type DevOptions } from "../../../dev/dev-options";
+import type { LocalStoreMode } from "../../../dev/local-pass-store";
 import { identifyQuestion } from "./bank";
 
 /** 10:00 on a Thursday in New York. */
@@ -50,9 +51,14 @@ export class AppDriver {
     await this.page.getByRole("tab", { name }).click();
   }
 
-  /** Opens the app with a running fake clock. `options` are applied once and survive reloads. */
+  /** Opens the app with a fake clock that runs from `time`. */
   async launch(options: Partial<DevOptions> = {}, time = START_TIME): Promise<void> {
     await this.page.clock.install({ time });
+    await this.open(options);
+  }
+
+  /** `options` are applied once and survive reloads. */
+  async open(options: Partial<DevOptions>): Promise<void> {
     await this.page.addInitScript(
       ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
       [DEV_OPTIONS_KEY, JSON.stringify(options)] as const,
@@ -69,6 +75,23 @@ export class AppDriver {
         ),
       [DEV_OPTIONS_KEY, changes] as const,
     );
+  }
+
+  async tapDrawerButton(name: string): Promise<void> {
+    await this.tapButton("Developer drawer");
+    await this.tapButton(name);
+    await this.tapButton("Developer drawer");
+  }
+
+  async setStoreMode(mode: LocalStoreMode): Promise<void> {
+    await this.tapButton("Developer drawer");
+    await this.page.getByLabel("Store mode").selectOption(mode);
+    await this.tapButton("Developer drawer");
+  }
+
+  /** Resolves once no SQL statement is in flight, so that every write already started has been committed. */
+  async waitForDatabase(): Promise<void> {
+    await expect(this.page.locator("html")).toHaveAttribute("data-pending-statements", "0");
   }
 
   /** Ends on the diagnostic's intro. */

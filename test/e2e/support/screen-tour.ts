@@ -162,8 +162,10 @@ export const SCREEN_TOURS = [
 ];
 
 export async function waitUntilLoaded(app: AppDriver): Promise<void> {
+  await expect(
+    app.page.locator("#root").getByRole("button").or(app.page.getByRole("tab")).first(),
+  ).toBeVisible();
   await expect(app.page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
-  await expect(app.page.getByRole("button").first()).toBeVisible();
   // Lets entry transitions and onLayout callbacks finish.
   await app.page.clock.runFor(300);
 }
