@@ -13,7 +13,8 @@ export const getAttemptProgress = (attempt: Attempt): number[] => [
   STATE_ORDER.indexOf(attempt.state),
   attempt.currentSection,
   attempt.sectionDeadlines.length,
-  checksEachQuestion(attempt.kind) ? attempt.position : 0,
+  // In an open test the student can move backward, and `position` is local.
+  attempt.state === "in_progress" && !checksEachQuestion(attempt.kind) ? 0 : attempt.position,
 ];
 
 /** Returns a tuple that is compared before `updatedAt`. The higher tuple wins. */

@@ -1,4 +1,4 @@
-import initSqlJs from "sql.js";
+import initSqlJs, { type Statement } from "sql.js";
 import type { SqlConnection } from "@/storage/sql-connection";
 
 export interface SqlJsConnection extends SqlConnection {
@@ -15,6 +15,7 @@ export async function connectToSqlJs(bytes?: Uint8Array): Promise<SqlJsConnectio
   const { Database } = await initSqlJs();
   // sql.js writes into the array that it is given.
   const sqlite = new Database(bytes && Uint8Array.from(bytes));
+  const statementCache = new Map<string, Statement>();
 
   function throwIfFailing(statement: string) {
     if (connection.failWhen?.(statement)) throw new Error("database or disk is full");
@@ -25,6 +26,8 @@ export async function connectToSqlJs(bytes?: Uint8Array): Promise<SqlJsConnectio
     export() {
       // sql.js cannot export during a transaction. SAVEPOINT opens one if needed, so ROLLBACK is always valid.
       sqlite.run("SAVEPOINT beforeExport; ROLLBACK");
+      // Exporting frees all prepared statements.
+      statementCache.clear();
       return sqlite.export();
     },
     close: () => sqlite.close(),
@@ -34,13 +37,15 @@ export async function connectToSqlJs(bytes?: Uint8Array): Promise<SqlJsConnectio
     },
     async query(source, params) {
       throwIfFailing(source);
-      const statement = sqlite.prepare(source, params);
+      const statement = statementCache.get(source) ?? sqlite.prepare(source);
+      statementCache.set(source, statement);
       try {
+        statement.bind(params);
         const rows: unknown[][] = [];
         while (statement.step()) rows.push(statement.get());
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
   };

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@/rules/calendar";
+import { abandonAttempt } from "@/study/finish";
 import { closeSection } from "@/study/sections";
 import {
   answerQuestion,
@@ -104,4 +105,13 @@ test("finishing an essay draft does not overwrite the version that the other dev
   await syncInOrder(phone, clone);
   await finishEssayDraft(clone.study);
   expect(await readEssayBodies(clone)).toEqual(["Start A", "Start B"]);
+});
+
+test("a test abandoned on both devices at the same time but at different positions converges", async () => {
+  const attemptId = await startAttempt(phone.study, MINI_TEST_ID);
+  const clone = await harness.createDevice(phone.connection.export());
+  await markChoice(clone.study, attemptId, 2, 0);
+  for (const { study } of [phone, clone]) await abandonAttempt(study, { attemptId, sectionIndex: 0 });
+  await syncInOrder(phone, clone, phone);
+  expect(await readRows(clone, "attempts")).toEqual(await readRows(phone, "attempts"));
 });
