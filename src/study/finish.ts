@@ -1,9 +1,10 @@
 import { checksEachQuestion } from "@/rules/exam";
 import { draftsOf } from "@/storage/drafts";
 import { idsWithInk } from "@/storage/drawings";
+import { responsesOf } from "@/storage/responses";
 import type { Attempt, Draft } from "@/storage/schema";
 import { acceptDrafts, recordResponses } from "./answers";
-import { attemptAt, changeAttempt, type SectionTarget } from "./own-attempts";
+import { attemptAt, changeAttempt, currentQuestionIds, type SectionTarget } from "./own-attempts";
 import { rebuildThisWeek, tickPlan } from "./plan-upkeep";
 import { command, type UseCaseContext } from "./study";
 
@@ -17,7 +18,13 @@ export async function finishAttempt(
   if (attempt.kind === "diagnostic") await rebuildThisWeek(context, attempt.level);
 }
 
-/** Ends an attempt early and keeps its work. Adaptive practice has no last question, so this is how it finishes. */
+/** Whether `attempt` is untimed practice in which every question has a response. */
+export async function isFullyChecked({ sql }: UseCaseContext, attempt: Attempt): Promise<boolean> {
+  if (!checksEachQuestion(attempt.kind)) return false;
+  return (await responsesOf(sql, attempt.id)).length === currentQuestionIds(attempt).length;
+}
+
+/** Ends an attempt and keeps its work. Adaptive practice has no last question, so this is how it finishes. */
 export async function stopAttempt(context: UseCaseContext, attempt: Attempt): Promise<void> {
   const drafts = await draftsOf(context.sql, attempt.id);
   const inked = await idsWithInk(
@@ -34,10 +41,9 @@ export async function stopAttempt(context: UseCaseContext, attempt: Attempt): Pr
     worked.map((draft) => draft.position),
     context.now,
   );
-  await changeAttempt(context, attempt, {
-    state: attempt.kind === "adaptive" ? "finished" : "abandoned",
-    finishedAt: context.now,
-  });
+  const isFinished = attempt.kind === "adaptive" || (await isFullyChecked(context, attempt));
+  if (isFinished) await finishAttempt(context, attempt, context.now);
+  else await changeAttempt(context, attempt, { state: "abandoned", finishedAt: context.now });
 }
 
 export const abandonAttempt = command(async (context, target: SectionTarget, unsaved: Draft[] = []) => {

@@ -18,7 +18,7 @@ import {
 } from "@/storage/journal";
 import { findResponse } from "@/storage/responses";
 import { unseenAmong } from "@/storage/sightings";
-import { stopAttempt } from "./finish";
+import { isFullyChecked, stopAttempt } from "./finish";
 import { ownOpenAttempts } from "./own-attempts";
 import { beginRedo } from "./redo";
 import { beginAttempt } from "./start";
@@ -46,14 +46,22 @@ export async function readDueRetryIds(
   level: ExamLevel,
 ): Promise<string[]> {
   const limit = getRemainingRetryCount(await countRetriesOnDay(sql, level, today));
-  const questionIds = await listDueRetryIds(sql, level, today, limit);
+  // The limit is applied after the filter, so that ids from a newer app cannot use it up.
+  const dueIds = await listDueRetryIds(sql, level, today, Number.MAX_SAFE_INTEGER);
+  const questionIds = dueIds.filter((id) => catalog.facts(id)).slice(0, limit);
   // Sorting by id keeps the questions of one passage together.
-  return questionIds.filter((id) => catalog.facts(id)).sort();
+  return questionIds.sort();
 }
 
-export const startRetries = command(async (context, level: ExamLevel) =>
-  beginRedo(context, await readDueRetryIds(context, level), RETRIES_FORM_ID),
-);
+/** Resumes today's retries. An attempt from another day is stopped, because its questions are out of date. */
+export const startRetries = command(async (context, level: ExamLevel) => {
+  const openAttempt = (await ownOpenAttempts(context)).find(
+    (attempt) => attempt.formId === RETRIES_FORM_ID && attempt.level === level,
+  );
+  if (openAttempt && context.clock.dayAt(openAttempt.startedAt) !== context.today)
+    await stopAttempt(context, openAttempt);
+  return beginRedo(context, await readDueRetryIds(context, level), RETRIES_FORM_ID);
+});
 
 /** Starts a one-question drill of the same skill: unseen if possible, and at the nearest difficulty. */
 export const startSimilarQuestion = command(async (context, questionId: string) => {
@@ -71,11 +79,13 @@ export const startSimilarQuestion = command(async (context, questionId: string) 
   const openAttempt = (await ownOpenAttempts(context)).find(
     (attempt) => attempt.formId === SIMILAR_QUESTION_FORM_ID,
   );
-  // Resuming avoids charging the allowance twice for a double tap.
-  if (openAttempt && questionIdsOf(openAttempt).every((id) => candidateIds.includes(id))) {
-    return { kind: "open" as const, attemptId: openAttempt.id };
+  if (openAttempt) {
+    const isCandidate = questionIdsOf(openAttempt).every((id) => candidateIds.includes(id));
+    // Resuming avoids charging the allowance twice for a double tap.
+    if (isCandidate && !(await isFullyChecked(context, openAttempt)))
+      return { kind: "open" as const, attemptId: openAttempt.id };
+    await stopAttempt(context, openAttempt);
   }
-  if (openAttempt) await stopAttempt(context, openAttempt);
 
   const questionIds = [...(await unseenAmong(sql, candidateIds)), ...candidateIds, questionId].slice(0, 1);
   const sections = [{ section: null, questionIds, minutes: 0 }];

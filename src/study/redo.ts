@@ -2,20 +2,26 @@ import { REVIEW_SIZE } from "@/catalog/syllabus";
 import type { TopicId } from "@/catalog/topics";
 import { checksEachQuestion, type ExamLevel } from "@/rules/exam";
 import { reviewRef } from "@/rules/plan";
-import { seenInReviewOrder, unseenAmong } from "@/storage/sightings";
-import { stopAttempt } from "./finish";
+import { openAttempts } from "@/storage/attempts";
+import { seenInReviewOrder } from "@/storage/sightings";
+import { isFullyChecked, stopAttempt } from "./finish";
 import { currentQuestionIds, ownOpenAttempts } from "./own-attempts";
 import { beginAttempt, type StartOutcome } from "./start";
 import { command, view, type UseCaseContext } from "./study";
 
-/** Seen questions, misses first, less those that an unfinished test has yet to ask. */
+/** Seen questions, misses first, except the unanswered ones of a test section that is open on any device. */
+async function readRedoableSightings({ sql }: UseCaseContext) {
+  const openTests = (await openAttempts(sql)).filter((attempt) => !checksEachQuestion(attempt.kind));
+  const openQuestionIds = new Set(openTests.flatMap(currentQuestionIds));
+  return (await seenInReviewOrder(sql)).filter(
+    ({ questionId, lastRight }) => lastRight !== null || !openQuestionIds.has(questionId),
+  );
+}
+
 async function readRedoable(context: UseCaseContext, level: ExamLevel) {
-  const unfinished = (await ownOpenAttempts(context)).filter((attempt) => !checksEachQuestion(attempt.kind));
-  const underway = new Set(unfinished.flatMap(currentQuestionIds));
-  return (await seenInReviewOrder(context.sql)).flatMap((seen) => {
-    const facts = context.catalog.facts(seen.questionId);
-    const isPending = seen.lastRight === null && underway.has(seen.questionId);
-    return facts?.level === level && !isPending ? { ...seen, topicId: facts.topicId } : [];
+  return (await readRedoableSightings(context)).flatMap((sighting) => {
+    const facts = context.catalog.facts(sighting.questionId);
+    return facts?.level === level ? { ...sighting, topicId: facts.topicId } : [];
   });
 }
 
@@ -28,9 +34,9 @@ export async function beginRedo(
   requestedIds: string[],
   formId: string | null,
 ): Promise<RedoOutcome> {
-  const unseen = await unseenAmong(context.sql, requestedIds);
+  const redoableIds = new Set((await readRedoableSightings(context)).map((sighting) => sighting.questionId));
   const questions = [...new Set(requestedIds)]
-    .filter((id) => !unseen.includes(id))
+    .filter((id) => redoableIds.has(id))
     .flatMap((id) => context.catalog.facts(id) ?? []);
   if (!questions[0]) return { kind: "nothingSeen" };
   const questionIds = questions.map((question) => question.id);
@@ -39,9 +45,11 @@ export async function beginRedo(
   const open = (await ownOpenAttempts(context)).find(
     (attempt) => attempt.kind === "redo" && attempt.level === level && attempt.formId === formId,
   );
-  if (open && (formId !== null || currentQuestionIds(open).join() === questionIds.join()))
-    return { kind: "open", attemptId: open.id };
-  if (open) await stopAttempt(context, open);
+  if (open) {
+    const isSameRequest = formId !== null || currentQuestionIds(open).join() === questionIds.join();
+    if (isSameRequest && !(await isFullyChecked(context, open))) return { kind: "open", attemptId: open.id };
+    await stopAttempt(context, open);
+  }
   return beginAttempt(context, {
     kind: "redo",
     level,
