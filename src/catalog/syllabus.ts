@@ -11,27 +11,27 @@ export const lessonsOfSkill = (catalog: Catalog, level: ExamLevel, skillId: Skil
 export const drillsOfSkill = (catalog: Catalog, level: ExamLevel, skillId: SkillId | null) =>
   catalog.forms(level, "drill").filter((drill) => drill.skillId === skillId);
 
-/** Goes once through every skill before any gets a second turn, so that a short plan still covers the topic. */
-function topicTasks(catalog: Catalog, level: ExamLevel, topicId: TopicId): Task[] {
+/** Each skill's lessons and first drill come before any second drill, so that a short plan covers more skills. */
+function getTopicTasks(catalog: Catalog, level: ExamLevel, topicId: TopicId): Task[] {
   return SKILL_IDS.filter((skillId) => SKILLS[skillId].topicId === topicId)
     .flatMap((skillId) => [
-      ...lessonsOfSkill(catalog, level, skillId).map(({ id }, turn) => ({
-        turn,
+      ...lessonsOfSkill(catalog, level, skillId).map(({ id }) => ({
+        roundIndex: 0,
         type: "lesson" as const,
         refId: id,
       })),
-      ...drillsOfSkill(catalog, level, skillId).map(({ id }, turn) => ({
-        turn,
+      ...drillsOfSkill(catalog, level, skillId).map(({ id }, roundIndex) => ({
+        roundIndex,
         type: "drill" as const,
         refId: id,
       })),
     ])
-    .sort((a, b) => a.turn - b.turn)
+    .sort((a, b) => a.roundIndex - b.roundIndex)
     .map(({ type, refId }) => ({ type, refId }));
 }
 
 export const syllabusOf = (catalog: Catalog, level: ExamLevel): Syllabus => ({
-  topics: TOPIC_IDS.map((topicId) => ({ topicId, tasks: topicTasks(catalog, level, topicId) })),
+  topics: TOPIC_IDS.map((topicId) => ({ topicId, tasks: getTopicTasks(catalog, level, topicId) })),
   fullTestIds: catalog.forms(level, "full").map((form) => form.id),
 });
 
@@ -76,8 +76,8 @@ export function activityOf(catalog: Catalog, id: string): Activity | undefined {
 /** What completes a locked task for free, best first. */
 export function freeAlternativeIds(catalog: Catalog, level: ExamLevel, { type, refId }: Task): string[] {
   if (type === "test") return catalog.forms(level, "mini").flatMap((mini) => (mini.free ? mini.id : []));
-  const lesson = catalog.lesson(refId);
-  if (!lesson?.skillId || lesson.free) return [];
-  const drillIds = drillsOfSkill(catalog, level, lesson.skillId).map((drill) => drill.id);
-  return [...drillIds, reviewRef(SKILLS[lesson.skillId].topicId)];
+  const skillId = (catalog.lesson(refId) ?? catalog.form(refId))?.skillId;
+  if (!skillId) return [];
+  const drillIds = type === "lesson" ? drillsOfSkill(catalog, level, skillId).map((drill) => drill.id) : [];
+  return [...drillIds, reviewRef(SKILLS[skillId].topicId)];
 }

@@ -33,6 +33,18 @@ const REVIEW_PREFIX = "review-";
 
 export const reviewRef = (topicId: string): string => REVIEW_PREFIX + topicId;
 
+/** Moves the tasks in `refIds` behind the other tasks of their topic, or behind the other tests. */
+export function deferTasks({ topics, fullTestIds }: Syllabus, refIds: ReadonlySet<string>): Syllabus {
+  const compareRefIds = (a: string, b: string) => Number(refIds.has(a)) - Number(refIds.has(b));
+  return {
+    topics: topics.map(({ topicId, tasks }) => ({
+      topicId,
+      tasks: [...tasks].sort((a, b) => compareRefIds(a.refId, b.refId)),
+    })),
+    fullTestIds: [...fullTestIds].sort(compareRefIds),
+  };
+}
+
 /** The tasks of each week from `firstWeek` to `lastWeek`. */
 export function planWeeks(request: PlanRequest, firstWeek: number, lastWeek: number): PlannedTask[][] {
   const { syllabus, weakTopicIds, credited, finished, totalWeeks } = request;

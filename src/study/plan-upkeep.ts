@@ -1,7 +1,7 @@
 import { freeAlternativeIds, syllabusOf } from "@/catalog/syllabus";
 import type { Day } from "@/rules/calendar";
 import type { ExamLevel } from "@/rules/exam";
-import { planWeeks, type PlannedTask, type PlanRequest } from "@/rules/plan";
+import { deferTasks, planWeeks, type PlannedTask, type PlanRequest } from "@/rules/plan";
 import {
   hasFullTest,
   planCalendar,
@@ -24,6 +24,7 @@ import {
 import type { PlanItem, StoredPlan } from "@/storage/schema";
 import { readAccess } from "./access";
 import { readWeakTopics } from "./bands";
+import { readPlanAccess } from "./plan-access";
 import type { UseCaseContext } from "./study";
 
 export interface PlanWeek {
@@ -56,16 +57,24 @@ export async function readFinishedRefs({ sql }: UseCaseContext): Promise<Set<str
   return new Set([...(await lastFinishedByForm(sql)).keys(), ...(await doneLessonIds(sql))]);
 }
 
-export async function readPlanRequest(
-  context: UseCaseContext,
-  { plan: { level }, calendar, weekStart }: PlanWeek,
-): Promise<PlanRequest> {
+/** With the pass, a task that only its free alternative completed is `deferred` instead of `credited`. */
+async function readCompletedRefs(context: UseCaseContext, { plan, weekStart }: PlanWeek) {
+  const { hasPass } = await readAccess(context);
+  const finished = await readFinishedRefs(context);
+  const doneRefIds = await refsTickedBefore(context.sql, plan.level, weekStart);
+  const deferred = new Set(doneRefIds.filter((refId) => hasPass && !finished.has(refId)));
+  return { finished, deferred, credited: new Set(doneRefIds.filter((refId) => !deferred.has(refId))) };
+}
+
+export async function readPlanRequest(context: UseCaseContext, thisWeek: PlanWeek): Promise<PlanRequest> {
+  const { level } = thisWeek.plan;
+  const { finished, deferred, credited } = await readCompletedRefs(context, thisWeek);
   return {
-    syllabus: syllabusOf(context.catalog, level),
+    syllabus: deferTasks(syllabusOf(context.catalog, level), deferred),
     weakTopicIds: await readWeakTopics(context, level),
-    credited: new Set(await refsTickedBefore(context.sql, level, weekStart)),
-    finished: await readFinishedRefs(context),
-    totalWeeks: calendar.totalWeeks,
+    credited,
+    finished,
+    totalWeeks: thisWeek.calendar.totalWeeks,
   };
 }
 
@@ -130,33 +139,61 @@ async function storeMissedWeeks(context: UseCaseContext, thisWeek: PlanWeek): Pr
   await putWork(context.sql, "planItems", missed);
 }
 
-/** Stores this week when it is new, and keeps its full test in step with the test date. */
+const isPending = (item: PlanItem) => !item.done && !item.dropped;
+
+const markItemsDone = ({ sql, now, deviceId }: UseCaseContext, items: PlanItem[]) =>
+  putWork(
+    sql,
+    "planItems",
+    items.map((item) => ({ ...item, done: true, updatedAt: editStamp(now, item), deviceId })),
+  );
+
+/** Updates a stored week for changes since it was planned: completed work, and the test date. */
+async function reconcileWeek(context: UseCaseContext, thisWeek: PlanWeek): Promise<void> {
+  const { plan, calendar, items } = thisWeek;
+  const { credited, finished } = await readCompletedRefs(context, thisWeek);
+  const pendingItems = items.filter((item) => isPending(item) && !item.isRepeat);
+  // The week was stored before an earlier week's work was known: by a fast clock, or on an offline device.
+  if (pendingItems.some((item) => credited.has(item.refId))) return replan(context, thisWeek);
+
+  const test = items.find((item) => item.type === "test" && !item.dropped);
+  const hasEnded = weekOn(plan.startDate, context.today) > calendar.week;
+  if (!hasEnded && hasFullTest(calendar.week, calendar.totalWeeks) !== Boolean(test))
+    await replan(context, thisWeek, (slot) => slot === "test");
+  // Work finished on another device or at the other level did not update these items.
+  await markItemsDone(
+    context,
+    pendingItems.filter((item) => finished.has(item.refId)),
+  );
+}
+
+/** Stores this week when it is new, and otherwise reconciles it. */
 export async function upToDateWeek(
   context: UseCaseContext,
   level: ExamLevel,
   { countMissedWeeks = true } = {},
 ): Promise<PlanWeek> {
   const thisWeek = await readThisWeek(context, level);
-  const { items, calendar } = thisWeek;
-  const test = items.find((item) => item.type === "test" && !item.dropped);
-  if (items.length === 0) {
+  if (thisWeek.items.length === 0) {
     if (countMissedWeeks) await storeMissedWeeks(context, thisWeek);
     await replan(context, thisWeek);
-  } else if (!test?.done && hasFullTest(calendar.week, calendar.totalWeeks) !== Boolean(test)) {
-    await replan(context, thisWeek, (slot) => slot === "test");
-  } else return thisWeek;
+  } else {
+    await reconcileWeek(context, thisWeek);
+  }
   return readThisWeek(context, level);
 }
 
-/** Ticks this week's task for what was just finished, and a locked task for which it is the free alternative. */
+/** Completes this week's task for `refId`, and every locked task for which `refId` is a free alternative. */
 export async function tickPlan(context: UseCaseContext, level: ExamLevel, refId: string): Promise<void> {
-  const waiting = (await upToDateWeek(context, level)).items.filter((item) => !item.done && !item.dropped);
-  const { hasPass } = await readAccess(context);
-  const ticked = [
-    waiting.find((item) => item.refId === refId),
-    waiting.find((item) => !hasPass && freeAlternativeIds(context.catalog, level, item).includes(refId)),
-  ].flatMap((item) =>
-    item ? { ...item, done: true, updatedAt: editStamp(context.now, item), deviceId: context.deviceId } : [],
+  const isActiveLevel = (await findProfile(context.sql))?.level === level;
+  const { items } = await upToDateWeek(context, level, { countMissedWeeks: isActiveLevel });
+  const { isLocked } = await readPlanAccess(context, level);
+  const pendingItems = items.filter(isPending);
+  const matchingItem = pendingItems.find((item) => item.refId === refId);
+  const hasAlternative = (item: PlanItem) =>
+    isLocked(item.refId) && freeAlternativeIds(context.catalog, level, item).includes(refId);
+  await markItemsDone(
+    context,
+    pendingItems.filter((item) => item === matchingItem || hasAlternative(item)),
   );
-  await putWork(context.sql, "planItems", ticked);
 }

@@ -1,4 +1,3 @@
-import { questionIdsOf } from "@/catalog/catalog";
 import { activityOf, freeAlternativeIds, type Activity } from "@/catalog/syllabus";
 import { TOPIC_IDS } from "@/catalog/topics";
 import type { Day } from "@/rules/calendar";
@@ -8,9 +7,7 @@ import { adherenceOf, planWeeks, type PlannedTask } from "@/rules/plan";
 import { weekStartOf } from "@/rules/plan-calendar";
 import { planItemsBetween } from "@/storage/plans";
 import type { PlanItem } from "@/storage/schema";
-import { unseenAmong } from "@/storage/sightings";
-import { firstTriesByTopic } from "@/storage/standings";
-import { readAccess } from "./access";
+import { readPlanAccess } from "./plan-access";
 import { readFinishedRefs, readPlanRequest, upToDateWeek, type PlanWeek } from "./plan-upkeep";
 import { quietCommand, type UseCaseContext } from "./study";
 
@@ -28,23 +25,6 @@ export interface ShownWeek {
   tasks: ShownTask[];
 }
 
-/** Whether a student could finish an activity with what is left to them. */
-async function readReach(context: UseCaseContext, level: ExamLevel) {
-  const { sql, catalog } = context;
-  const { hasPass, allowance } = await readAccess(context);
-  const triedTopics = (await firstTriesByTopic(sql, level)).map((topic) => topic.topicId);
-  const atRisk = catalog
-    .forms(level)
-    .filter((form) => !hasPass && form.free && questionIdsOf(form).length > allowance.leftInAll);
-  const unseen = new Set(atRisk.length > 0 ? await unseenAmong(sql, atRisk.flatMap(questionIdsOf)) : []);
-  const tooLong = atRisk.filter(
-    (form) => questionIdsOf(form).filter((id) => unseen.has(id)).length > allowance.leftInAll,
-  );
-  const canFinish = ({ id, kind, topicId }: Activity) =>
-    kind === "review" ? triedTopics.includes(topicId ?? "") : !tooLong.some((form) => form.id === id);
-  return { hasPass, canFinish };
-}
-
 /** Weak topics, which have two tasks, come first; the full test comes last. */
 function inStudyOrder(tasks: ShownTask[]): ShownTask[] {
   const rankOf = ({ activity: { topicId } }: ShownTask) => {
@@ -58,12 +38,12 @@ function inStudyOrder(tasks: ShownTask[]): ShownTask[] {
 async function readPlan(context: UseCaseContext, level: ExamLevel) {
   const thisWeek = await upToDateWeek(context, level);
   const finished = await readFinishedRefs(context);
-  const { hasPass, canFinish } = await readReach(context, level);
+  const { isLocked, canFinish } = await readPlanAccess(context, level);
 
   function showTask(task: PlannedTask): ShownTask | [] {
     const activity = activityOf(context.catalog, task.refId);
     if (!activity) return [];
-    const locked = !activity.free && !hasPass && !task.done;
+    const locked = !task.done && isLocked(task.refId);
     const options = (locked ? freeAlternativeIds(context.catalog, level, task) : [])
       .flatMap((id) => activityOf(context.catalog, id) ?? [])
       .filter(canFinish);
@@ -79,14 +59,7 @@ async function readPlan(context: UseCaseContext, level: ExamLevel) {
 
   const show = (tasks: (PlannedTask & Partial<PlanItem>)[]) =>
     inStudyOrder(tasks.filter((task) => !task.dropped).flatMap(showTask));
-  // Work from another device can arrive without a tick of its own.
-  const tasks = show(
-    thisWeek.items.map((item) => ({
-      ...item,
-      done: item.done || (!item.isRepeat && finished.has(item.refId)),
-    })),
-  );
-  return { thisWeek, tasks, show };
+  return { thisWeek, tasks: show(thisWeek.items), show };
 }
 
 async function readPastWeeks({ sql }: UseCaseContext, { plan, calendar }: PlanWeek): Promise<PlanItem[][]> {
