@@ -8,8 +8,9 @@ export async function inTransaction<Result>(
   connection: SqlConnection,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await connection.execute("BEGIN");
   try {
+    // BEGIN fails if an earlier ROLLBACK failed. The ROLLBACK below then ends that transaction.
+    await connection.execute("BEGIN");
     const result = await work();
     await connection.execute("COMMIT");
     return result;

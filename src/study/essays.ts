@@ -48,7 +48,9 @@ export const startEssay = command(async (context, reference: PromptReference) =>
   const openDraft = await findEssayDraft(sql);
   if (openDraft) return openDraft.id;
   const pair = catalog.getPromptPairs(reference.level).find(({ id }) => id === reference.promptPairId);
-  if (!pair?.free && !(await readAccess(context)).hasPass) return null;
+  if (!pair?.prompts[reference.promptIndex])
+    throw new Error(`Prompt ${JSON.stringify(reference)} is not in the catalog.`);
+  if (!pair.free && !(await readAccess(context)).hasPass) return null;
   const { extraTime } = await readSettings(context);
   const id = context.newId();
   await insertEssayDraft(sql, {

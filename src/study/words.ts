@@ -6,6 +6,7 @@ import { groupBy } from "@/rules/collections";
 import type { ExamLevel } from "@/rules/exam";
 import { listCardReviews } from "@/storage/card-reviews";
 import { putWork } from "@/storage/outbox";
+import { findProfile } from "@/storage/plans";
 import { standingsOf } from "@/storage/standings";
 import { readAccess } from "./access";
 import { command, view } from "./study";
@@ -51,6 +52,9 @@ export const loadDeck = view(async (context, level: ExamLevel): Promise<DeckCard
 
 /** Repeating a call with the same `reviewId` stores one review. */
 export const saveCardReview = command(
-  ({ sql, now, today }, reviewId: string, cardId: string, rating: CardRating) =>
-    putWork(sql, "cardReviews", [{ id: reviewId, cardId, rating, reviewedAt: now, reviewedOn: today }]),
+  async ({ sql, now, today }, reviewId: string, cardId: string, rating: CardRating) => {
+    // A retried save must not create a row after "Delete all my data".
+    if (!(await findProfile(sql))) return;
+    await putWork(sql, "cardReviews", [{ id: reviewId, cardId, rating, reviewedAt: now, reviewedOn: today }]);
+  },
 );
