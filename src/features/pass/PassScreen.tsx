@@ -14,24 +14,22 @@ import {
   RowGroup,
   TitledGroup,
 } from "@/components/kit";
-import type { RouteProps } from "@/hooks/navigation";
+import { useAppNavigation, type RouteProps } from "@/hooks/navigation";
 import { useServices } from "@/hooks/services";
 import { useAccess, useStudentProfile } from "@/hooks/use-study";
 import { formatCount, formatInteger } from "@/lib/format-text";
 import { formatFullDay } from "@/lib/format-time";
 import { FREE_A_DAY, FREE_IN_ALL } from "@/rules/allowance";
-import { PASS_DAYS } from "@/rules/pass";
+import { PASS_DAYS, type PassStanding } from "@/rules/pass";
 import { usePalette } from "@/theme";
 import { usePassStore } from "./use-pass-store";
 
-export function PassScreen({ navigation }: RouteProps<"Pass">) {
+function PassDetails({ pass }: { pass: PassStanding }) {
+  const navigation = useAppNavigation();
   const { catalog, clock } = useServices().study;
   const { level } = useStudentProfile();
   const { onBanner } = usePalette();
   const { price, isBusy, notice, buyPass, restorePass, retryRequest } = usePassStore();
-  const query = useAccess();
-  if (!query.data) return <QueryFallbackPage query={query} onBack={navigation.goBack} />;
-  const { pass } = query.data;
   const counts = getContentCounts(catalog, level);
   const expiryDate = pass.kind !== "none" && formatFullDay(clock.dayAt(pass.expiresAt));
 
@@ -121,4 +119,12 @@ export function PassScreen({ navigation }: RouteProps<"Pass">) {
       </AppText>
     </Page>
   );
+}
+
+export function PassScreen({ navigation }: RouteProps<"Pass">) {
+  const query = useAccess();
+  if (!query.data) return <QueryFallbackPage query={query} onBack={navigation.goBack} />;
+  const { pass } = query.data;
+  // The key discards a notice such as "Waiting for approval" once the pass changes.
+  return <PassDetails key={pass.kind} pass={pass} />;
 }
