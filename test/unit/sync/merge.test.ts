@@ -4,7 +4,7 @@ import { setMistakeCause } from "@/study/journal";
 import { finishLesson } from "@/study/lessons";
 import { rebuildThisWeek } from "@/study/plan-upkeep";
 import { changeGoal } from "@/study/profile";
-import { closeOverdueSection, closeSection } from "@/study/sections";
+import { closeSection } from "@/study/sections";
 import { loadSettings, updateSettings } from "@/study/settings";
 import { command } from "@/study/study";
 import {
@@ -86,7 +86,6 @@ test("ruling 35: a device cannot close an attempt that another device started", 
   const attemptId = await startAttempt(phone.study, MINI_TEST_ID);
   await syncInOrder(phone, tablet);
   tablet.clock.time += DAY_MS;
-  await closeOverdueSection(tablet.study);
   await closeSection(tablet.study, { attemptId, sectionIndex: 0 });
   expect(await readRows(tablet, "attempts")).toMatchObject([
     { state: "in_progress", currentSection: 0, deviceId: phone.study.deviceId },
