@@ -1,17 +1,13 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ComponentType } from "react";
 import { useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext, type Adapters } from "@/hooks/services";
-import { usePreferences } from "@/hooks/use-preferences";
 import { darkPalette, lightPalette, PaletteContext } from "@/theme";
-import { fontFiles } from "@/theme/font-files";
-import { createServices } from "./create-services";
 import { DatabaseErrorScreen } from "./ErrorScreens";
+import { startApp } from "./start-app";
 import { StudentApp } from "./StudentApp";
 
 /** Builds the root component around one entry point's adapters. */
@@ -26,15 +22,9 @@ export function createRoot(adapters: Adapters): ComponentType {
     },
   });
 
-  async function startServices() {
-    const [services] = await Promise.all([createServices(adapters), usePreferences.persist.rehydrate()]);
-    services.study.database.onChange(() => void client.invalidateQueries());
-    return services;
-  }
-
   const servicesQuery = {
     queryKey: ["services"],
-    queryFn: startServices,
+    queryFn: () => startApp(adapters, client),
     staleTime: "static",
     structuralSharing: false,
     retryOnMount: false,
@@ -42,9 +32,8 @@ export function createRoot(adapters: Adapters): ComponentType {
   void client.prefetchQuery(servicesQuery);
 
   function StartupGate() {
-    const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
     const { data: services, error, refetch } = useQuery(servicesQuery);
-    const isReady = (areFontsLoaded || !!fontError) && (!!services || !!error);
+    const isReady = !!services || !!error;
     useEffect(() => {
       if (isReady) hideSplashScreen();
     }, [isReady]);

@@ -1,7 +1,7 @@
 const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
+const { createMetroConfig } = require("../metro.base");
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push("wasm");
 config.watchFolders = [path.resolve(__dirname, "..")];

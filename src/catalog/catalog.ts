@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { sumOf } from "@/rules/collections";
 import type { ExamLevel, FormKind } from "@/rules/exam";
 import { unpackShard } from "./shard-packing";
@@ -14,7 +15,7 @@ import type {
 } from "./types";
 
 /** Enough for the sections of a test, while memory stays flat however much of the bank is opened. */
-const SHARDS_KEPT = 24;
+const MAX_CACHED_SHARDS = 24;
 
 export const questionIdsOf = ({ sections }: { sections: readonly { questionIds: string[] }[] }): string[] =>
   sections.flatMap((section) => section.questionIds);
@@ -43,16 +44,13 @@ export function createCatalog({ index, shards }: ContentBundle) {
   }
   const forms = new Map(index.forms.map((form) => [form.id, form]));
   const lessons = new Map(index.lessons.map((lesson) => [lesson.id, lesson]));
-  const opened = new Map<string, unknown>();
+  const shardCache = new LRUCache<string, object>({ max: MAX_CACHED_SHARDS });
 
-  function open(shardId: string): unknown {
-    const packed = shards[shardId];
-    if (!packed) throw new Error(`This version of the app has no content named ${shardId}.`);
-    const shard = opened.get(shardId) ?? unpackShard(packed());
-    opened.delete(shardId);
-    opened.set(shardId, shard);
-    const [oldest = shardId] = opened.keys();
-    if (opened.size > SHARDS_KEPT) opened.delete(oldest);
+  function loadShard(shardId: string): object {
+    const loadPacked = shards[shardId];
+    if (!loadPacked) throw new Error(`shardId "${shardId}" is not in the content bundle.`);
+    const shard = shardCache.get(shardId) ?? (unpackShard(loadPacked()) as object);
+    shardCache.set(shardId, shard);
     return shard;
   }
 
@@ -62,22 +60,29 @@ export function createCatalog({ index, shards }: ContentBundle) {
     facts: (id: string) => facts.get(id),
     question(id: string): Question | undefined {
       const known = facts.get(id);
-      const text = known && (open(known.shardId) as QuestionShard).questions[id];
+      const text = known && (loadShard(known.shardId) as QuestionShard).questions[id];
       return text && { ...known, ...text };
     },
-    passage: (id: string) => (open(id) as QuestionShard).passage,
+    passage: (id: string) => (loadShard(id) as QuestionShard).passage,
     form: (id: string) => forms.get(id),
     forms: (level: ExamLevel, kind?: FormKind): TestForm[] =>
       index.forms.filter((form) => form.level === level && (!kind || form.kind === kind)),
     lesson: (id: string) => lessons.get(id),
     lessons: (level: ExamLevel) => index.lessons.filter((lesson) => lesson.levels.includes(level)),
-    lessonText: (id: string) => open(id) as LessonText,
+    lessonText: (id: string) => loadShard(id) as LessonText,
     /** The level's words, then the roots and affixes that both levels share. */
-    getFlashcards: (level: ExamLevel) => open(`flashcards-${level}`) as Flashcard[],
-    getPromptPairs: (level: ExamLevel) => open(`prompts-${level}`) as PromptPair[],
+    getFlashcards: (level: ExamLevel) => loadShard(`flashcards-${level}`) as Flashcard[],
+    getPromptPairs: (level: ExamLevel) => loadShard(`prompts-${level}`) as PromptPair[],
     passageCount: (level: ExamLevel) =>
       index.shards.filter((shard) => shard.level === level && shard.hasPassage).length,
   };
 }
 
 export type Catalog = ReturnType<typeof createCatalog>;
+
+/** Whether `question` shows a passage that the question before it did not. */
+export const isFirstOfPassage = (
+  catalog: Catalog,
+  { passageId }: QuestionFacts,
+  previousQuestionId = "",
+): boolean => passageId !== null && passageId !== catalog.facts(previousQuestionId)?.passageId;

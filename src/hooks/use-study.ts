@@ -5,13 +5,29 @@ import type { Profile } from "@/storage/schema";
 import { loadAccess } from "@/study/access";
 import { loadInk, loadResults } from "@/study/attempt-view";
 import { loadDoneLessons } from "@/study/lessons";
-import { DEFAULT_SETTINGS } from "@/study/settings";
+import { loadProfile } from "@/study/profile";
+import { DEFAULT_SETTINGS, loadSettings } from "@/study/settings";
 import type { Study } from "@/study/study";
 import { useServices } from "./services";
 
 type UseCase<Args extends unknown[], Result> = (study: Study, ...args: Args) => Promise<Result>;
 
 export const STUDY_MUTATION_KEY = ["study"];
+
+export function createStudyQuery<Args extends unknown[], Result>(
+  study: Study,
+  name: string,
+  load: UseCase<Args, Result>,
+  args: Args,
+) {
+  return { queryKey: [name, ...args], queryFn: () => load(study, ...args) };
+}
+
+async function loadStudent(study: Study) {
+  return { profile: await loadProfile(study), settings: await loadSettings(study) };
+}
+
+export const createStudentQuery = (study: Study) => createStudyQuery(study, "student", loadStudent, []);
 
 /** Every database write invalidates every query. An unfocused screen refetches only when it regains focus. */
 export function useStudyQuery<Args extends unknown[], Result>(
@@ -22,8 +38,7 @@ export function useStudyQuery<Args extends unknown[], Result>(
 ) {
   const { study } = useServices();
   return useQuery({
-    queryKey: [name, ...args],
-    queryFn: () => load(study, ...args),
+    ...createStudyQuery(study, name, load, args),
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -28,16 +28,26 @@ export function bandOf(accuracy: Accuracy): Band | null {
   return share < 0.5 ? "start" : share < 0.8 ? "build" : "good";
 }
 
-/** Splits the topics with enough answers at the middle, so that none is in both lists. */
-export function strongestAndWeakest<Topic extends Accuracy>(topics: readonly Topic[]) {
+/**
+ * Splits the topics that have enough answers at the median, so that none is in both lists. A topic at 0% is never
+ * strongest, and one at 100% is never weakest.
+ */
+export function rankTopics<Topic extends Accuracy>(topics: readonly Topic[]) {
   const ranked = topics
     .filter((topic) => topic.answered >= ANSWERS_TO_RANK)
     .sort((a, b) => shareRight(b) - shareRight(a) || b.answered - a.answered);
   const middle = ranked[Math.floor(ranked.length / 2)];
   const split = (middle && bandOf(middle) === "start" ? Math.floor : Math.ceil)(ranked.length / 2);
   return {
-    strongest: ranked.slice(0, split).slice(0, MOST_RANKED),
-    weakest: ranked.slice(split).reverse().slice(0, MOST_RANKED),
+    strongest: ranked
+      .slice(0, split)
+      .filter((topic) => topic.right > 0)
+      .slice(0, MOST_RANKED),
+    weakest: ranked
+      .slice(split)
+      .filter((topic) => topic.right < topic.answered)
+      .reverse()
+      .slice(0, MOST_RANKED),
   };
 }
 

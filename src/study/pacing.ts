@@ -1,4 +1,4 @@
-import type { Catalog } from "@/catalog/catalog";
+import { isFirstOfPassage, type Catalog } from "@/catalog/catalog";
 import { activityOf, drillsOfSkill, type Activity } from "@/catalog/syllabus";
 import { SKILLS, STRATEGY_LESSON_IDS, type SkillId } from "@/catalog/topics";
 import { formatCount } from "@/lib/format-text";
@@ -26,7 +26,6 @@ export function getPacedAnswers(catalog: Catalog, { attempt, responses }: Attemp
   return responses.flatMap((response, index) => {
     const question = catalog.facts(response.questionId);
     if (!question) return [];
-    const previousQuestion = catalog.facts(responses[index - 1]?.questionId ?? "");
     return {
       responseId: response.id,
       sectionIndex: response.sectionIndex,
@@ -35,7 +34,7 @@ export function getPacedAnswers(catalog: Catalog, { attempt, responses }: Attemp
       outcome: response.reached ? outcomeOf(response) : "unreached",
       seconds: response.timeSpentSec,
       paceSeconds: applyExtraTime(SECONDS_PER_QUESTION[question.section], attempt.extraTime),
-      startsPassage: question.passageId !== null && question.passageId !== previousQuestion?.passageId,
+      startsPassage: isFirstOfPassage(catalog, question, responses[index - 1]?.questionId),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { TOPIC_IDS, TOPICS } from "@/catalog/topics";
-import { getTopicAccuracy, strongestAndWeakest } from "@/rules/accuracy";
+import { getTopicAccuracy, rankTopics } from "@/rules/accuracy";
 import { daysBetween, shiftDay } from "@/rules/calendar";
 import { sumOf } from "@/rules/collections";
 import type { ExamLevel } from "@/rules/exam";
@@ -25,7 +25,7 @@ export const loadReport = view(async (context, level: ExamLevel) => {
     testDate,
     daysToTest: testDate === null ? null : daysBetween(today, testDate),
     tests,
-    ...strongestAndWeakest(TOPIC_IDS.map((id) => ({ ...TOPICS[id], ...getTopicAccuracy(firstTries, [id]) }))),
+    ...rankTopics(TOPIC_IDS.map((id) => ({ ...TOPICS[id], ...getTopicAccuracy(firstTries, [id]) }))),
     weekQuestionCount: sumOf(dailyCounts, (count) => count),
     weekActiveDayCount: dailyCounts.length,
     nextStep,

@@ -25,7 +25,7 @@ const resize = (width: number, height: number, name = "Scratch pad") =>
   fireEvent(screen.getByRole("img", { name }), "layout", { nativeEvent: { layout: { width, height } } });
 
 function open(initialInk: string | null = null) {
-  render(<ScratchPad key="first" ref={padRef} initialInk={initialInk} onSave={onSave} />);
+  render(<ScratchPad pageId="first" ref={padRef} initialInk={initialInk} onSave={onSave} />);
   resize(PAGE.width, 1000);
 }
 
@@ -231,7 +231,7 @@ describe("saving", () => {
     open();
     tap(5, 5);
     passTime(500);
-    screen.rerender(<ScratchPad key="second" initialInk={null} onSave={saveNext} />);
+    screen.rerender(<ScratchPad pageId="second" initialInk={null} onSave={saveNext} />);
     expect(lastSaved()).toHaveLength(1);
     passTime(5000);
     screen.unmount();

@@ -3,23 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { AppText } from "@/components/AppText";
-import { inkBounds } from "@/rules/ink";
 import { corner, space, TOUCH_TARGET, usePalette } from "@/theme";
 import { ContactTracker } from "./contact-tracker";
 import { GridPage } from "./GridPage";
 import type { InkEditor } from "./ink-editor";
 import { InkLayer, STROKES_PER_PATH } from "./InkLayer";
 import { padGesture } from "./pad-gesture";
-import { PageWindow } from "./page-window";
+import type { PageWindow } from "./page-window";
 import { PageRail } from "./PageRail";
 
 interface EditorProps {
   editor: InkEditor;
 }
 
-export const PadPaper = memo(function PadPaper({ editor }: EditorProps) {
+export const PadPaper = memo(function PadPaper({ editor, page }: EditorProps & { page: PageWindow }) {
   const { paper } = usePalette();
-  const [page] = useState(() => new PageWindow(inkBounds(editor.currentStrokes())?.top));
   const [gesture] = useState(() => padGesture(new ContactTracker(editor, page)));
   return (
     <View style={styles.paper}>

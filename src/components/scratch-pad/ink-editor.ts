@@ -22,6 +22,15 @@ interface EditorState {
   isFull: boolean;
 }
 
+const BLANK_STATE: EditorState = {
+  tool: "plain",
+  strokes: [],
+  history: [],
+  trail: [],
+  tip: null,
+  isFull: false,
+};
+
 interface Drag {
   tool: PadTool;
   before: Page;
@@ -33,18 +42,19 @@ interface Drag {
 
 /** One page's strokes, tool and undo history. A drag of any tool is one step of undo. */
 export class InkEditor {
-  readonly store;
+  readonly store = createStore<EditorState>(() => BLANK_STATE);
   private drag: Drag | null = null;
 
-  constructor(strokes: Page) {
-    this.store = createStore<EditorState>(() => ({
-      tool: "plain",
-      strokes,
-      history: [],
-      trail: [],
-      tip: null,
-      isFull: false,
-    }));
+  /** Replaces the page and drops its undo history. The selected pen is kept, but the eraser is not. */
+  loadStrokes(strokes: Page) {
+    this.drag = null;
+    const { tool } = this.store.getState();
+    this.store.setState({
+      ...BLANK_STATE,
+      // Reusing the empty array spares subscribers a render between two blank pages.
+      strokes: strokes.length > 0 ? strokes : BLANK_STATE.strokes,
+      tool: tool === "eraser" ? BLANK_STATE.tool : tool,
+    });
   }
 
   /** All the ink, including a stroke that is still being drawn. */

@@ -7,17 +7,27 @@ const INK_MARGIN = 40;
 export class PageWindow {
   readonly store = createStore(() => ({ scale: 0, top: 0, span: Number(PAGE.height) }));
 
-  constructor(private readonly inkTop = 0) {}
+  private inkTop = 0;
+
+  /** A page whose ink starts below the first screenful opens there, so that it does not look empty. */
+  private getInitialTop(span: number): number {
+    return this.inkTop + INK_MARGIN > span ? keepWithin(this.inkTop - INK_MARGIN, 0, PAGE.height - span) : 0;
+  }
+
+  scrollToInk(inkTop: number) {
+    this.inkTop = inkTop;
+    const { top, span } = this.store.getState();
+    const initialTop = this.getInitialTop(span);
+    if (initialTop !== top) this.store.setState({ top: initialTop });
+  }
 
   resize(width: number, height: number) {
     if (width <= 0 || height <= 0) return;
     const before = this.store.getState();
     const scale = width / PAGE.width;
     const span = Math.min(height / scale, PAGE.height);
-    // A page whose ink starts further down opens there, so that it doesn't look empty.
-    const opensOnInk = before.scale === 0 && this.inkTop + INK_MARGIN > span;
-    const top = opensOnInk ? this.inkTop - INK_MARGIN : before.top;
-    this.store.setState({ scale, span, top: keepWithin(top, 0, PAGE.height - span) });
+    const top = before.scale === 0 ? this.getInitialTop(span) : keepWithin(before.top, 0, PAGE.height - span);
+    this.store.setState({ scale, span, top });
   }
 
   /** Moves down the page by a distance on the screen. */

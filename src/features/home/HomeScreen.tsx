@@ -16,13 +16,12 @@ import {
 import { PassRow } from "@/components/PassRow";
 import { SyncPrompt } from "@/components/SyncPrompt";
 import { useAppNavigation } from "@/hooks/navigation";
-import { useStudentProfile, useStudyQuery } from "@/hooks/use-study";
 import { FREE_A_DAY, FREE_IN_ALL, type Allowance } from "@/rules/allowance";
 import type { Access } from "@/study/access";
-import { loadHome } from "@/study/home";
 import { TOUCH_TARGET } from "@/theme";
 import { CountdownBanner } from "./CountdownBanner";
 import { NextStepCard } from "./NextStepCard";
+import { useHome } from "./queries";
 import { TaskList } from "./TaskList";
 
 function AccessBadge({ access: { hasPass, allowance } }: { access: Access }) {
@@ -67,7 +66,7 @@ function AllowanceMeters({ allowance: { leftToday, leftInAll } }: { allowance: A
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
-  const query = useStudyQuery("home", loadHome, [useStudentProfile().level]);
+  const query = useHome();
   if (!query.data) return <QueryFallbackPage query={query} />;
   const { calendar, tasks, access } = query.data;
   return (

@@ -26,7 +26,7 @@ function describeReport({
   nextStep,
 }: ParentReport): string {
   const listNames = (topics: { name: string }[]) =>
-    topics.map((topic) => topic.name).join(", ") || "not enough answers yet";
+    topics.map((topic) => topic.name).join(", ") || "none to name yet";
   return [
     `Progress report, ${LEVEL_FACTS[level].name}`,
     daysToTest !== null && daysToTest >= 0 && `${formatCount(daysToTest, "day")} to test`,

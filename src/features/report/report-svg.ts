@@ -103,7 +103,7 @@ function buildTestTable({ tests }: ParentReport): string[] {
 
 function buildTopicList(title: string, topics: ParentReport["strongest"]): string[] {
   if (topics.length === 0)
-    return [buildHeading(title), buildSvgText("Not enough answers yet", 0, 28, { size: 14, color: inkSoft })];
+    return [buildHeading(title), buildSvgText("None to name yet", 0, 28, { size: 14, color: inkSoft })];
   const rows = topics.map((topic, index) =>
     buildSvgGroup(0, 27 + index * 36, [
       buildSvgText(topic.name, 0, 0, { size: 14, weight: "bold" }),

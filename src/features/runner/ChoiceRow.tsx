@@ -1,64 +1,89 @@
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import type { Span } from "@/catalog/rich-text";
 import { spokenSpans } from "@/catalog/spoken";
 import { Icon } from "@/components/kit";
 import { ChoiceContent, getChoiceStyle } from "@/components/question/ChoiceContent";
 import { SpanLine } from "@/components/rich-text/SpanLine";
+import { playChoiceHaptic } from "@/device/haptics";
 import { CHOICE_LETTERS } from "@/rules/exam";
 import { usePalette } from "@/theme";
-import { playChoiceHaptic } from "@/device/haptics";
-import { useMarks, useRunnerSession } from "./runner-session";
+import { useMarks, useRunnerSession, useRunnerState } from "./runner-session";
 
-const RuleOutToggle = memo(function RuleOutToggle({ index, ruledOut }: { index: number; ruledOut: boolean }) {
+interface ChoiceProps {
+  index: number;
+  isChosen: boolean;
+  isRuledOut: boolean;
+}
+
+const useChoiceSpans = (index: number) => useRunnerState((state) => state.question.choices[index]) ?? [];
+
+function ChoiceText({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
+  const { inkFaint } = usePalette();
+  return (
+    <SpanLine spans={useChoiceSpans(index)} struck={isRuledOut} color={isRuledOut ? inkFaint : undefined} />
+  );
+}
+
+/** Memoized so that a new question renders only the text, not the letter and the views around it. */
+const LetteredChoice = memo(function LetteredChoice({ index, isChosen, isRuledOut }: ChoiceProps) {
+  return (
+    <ChoiceContent index={index} tone={isChosen ? "brand" : undefined}>
+      <ChoiceText index={index} isRuledOut={isRuledOut} />
+    </ChoiceContent>
+  );
+});
+
+function ChoiceButton(props: ChoiceProps) {
+  const { index, isChosen, isRuledOut } = props;
+  const session = useRunnerSession();
+  const chooseAnswer = useCallback(() => {
+    session.markQuestion({ type: "choose", choice: index });
+    playChoiceHaptic();
+  }, [session, index]);
+  return (
+    <Pressable
+      role="radio"
+      aria-label={`${CHOICE_LETTERS[index]}, ${spokenSpans(useChoiceSpans(index))}${isRuledOut ? ", ruled out" : ""}`}
+      aria-checked={isChosen}
+      onPress={chooseAnswer}
+      style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+    >
+      <LetteredChoice {...props} />
+    </Pressable>
+  );
+}
+
+const RuleOutToggle = memo(function RuleOutToggle({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
   const session = useRunnerSession();
   return (
     <Pressable
       role="checkbox"
       aria-label={`Rule out ${CHOICE_LETTERS[index]}`}
-      aria-checked={ruledOut}
+      aria-checked={isRuledOut}
       onPress={() => session.markQuestion({ type: "toggleRuleOut", choice: index })}
       style={({ pressed }) => [styles.ruleOut, pressed && styles.pressed]}
     >
-      <Icon name={ruledOut ? "arrow-undo" : "remove-circle-outline"} size={22} />
+      <Icon name={isRuledOut ? "arrow-undo" : "remove-circle-outline"} size={22} />
     </Pressable>
   );
 });
 
-export const ChoiceRow = memo(function ChoiceRow({ index, spans }: { index: number; spans: Span[] }) {
-  const session = useRunnerSession();
+export function ChoiceRow({ index }: { index: number }) {
   const palette = usePalette();
-  const state = useMarks(({ choice, eliminated }) =>
-    choice === index ? "chosen" : eliminated.includes(index) ? "ruledOut" : "open",
-  );
-  const tone = state === "chosen" ? "brand" : undefined;
-  const ruledOut = state === "ruledOut";
-  function choose() {
-    session.markQuestion({ type: "choose", choice: index });
-    playChoiceHaptic();
-  }
+  const isChosen = useMarks((marks) => marks.choice === index);
+  const isRuledOut = useMarks((marks) => marks.eliminated.includes(index));
   return (
     <View
       style={[
-        getChoiceStyle(palette, tone),
-        ruledOut && { backgroundColor: palette.page, borderColor: palette.line },
+        getChoiceStyle(palette, isChosen ? "brand" : undefined),
+        isRuledOut && { backgroundColor: palette.page, borderColor: palette.line },
       ]}
     >
-      <Pressable
-        role="radio"
-        aria-label={`${CHOICE_LETTERS[index]}, ${spokenSpans(spans)}${ruledOut ? ", ruled out" : ""}`}
-        aria-checked={state === "chosen"}
-        onPress={choose}
-        style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
-      >
-        <ChoiceContent index={index} tone={tone}>
-          <SpanLine spans={spans} struck={ruledOut} color={ruledOut ? palette.inkFaint : undefined} />
-        </ChoiceContent>
-      </Pressable>
-      <RuleOutToggle index={index} ruledOut={ruledOut} />
+      <ChoiceButton index={index} isChosen={isChosen} isRuledOut={isRuledOut} />
+      <RuleOutToggle index={index} isRuledOut={isRuledOut} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   choice: { flex: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center" },

@@ -1,15 +1,15 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Icon, Row } from "@/components/kit";
 import { useClockValue } from "@/hooks/use-clock";
 import { SECOND_MS } from "@/rules/calendar";
 import { guessWorth, hintFor } from "@/rules/coaching";
 import { corner, space, usePalette } from "@/theme";
-import { useMarks, useRunnerSession } from "./runner-session";
+import { useMarks, useRunnerSession, useRunnerState } from "./runner-session";
 
-export const HintNote = memo(function HintNote({ startsPassage }: { startsPassage: boolean }) {
+export function HintNote() {
   const session = useRunnerSession();
   const { wash, text: color } = usePalette().tones.notice;
+  const startsPassage = useRunnerState((state) => state.startsPassage);
   const marks = useMarks((current) => current);
   const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now)), SECOND_MS);
   if (!hint) return null;
@@ -26,7 +26,7 @@ export const HintNote = memo(function HintNote({ startsPassage }: { startsPassag
       </AppText>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   hint: {

@@ -15,14 +15,17 @@ import {
 } from "@/components/kit";
 import { LimitOffer } from "@/components/LimitOffer";
 import { useAppNavigation } from "@/hooks/navigation";
+import { useCatalog } from "@/hooks/services";
 import { useStudyMutation } from "@/hooks/use-study";
 import { formatCount, joinWithDots } from "@/lib/format-text";
 import type { Attempt } from "@/storage/schema";
 import type { Shortfall } from "@/study/access";
+import { getAttemptTitle } from "@/study/attempt-view";
 import { sectionTargetOf } from "@/study/own-attempts";
 import { startSection, takeBreak } from "@/study/sections";
 import { usePalette } from "@/theme";
 import { CountdownRing } from "@/components/timer/CountdownRing";
+import { AbandonButton } from "./AbandonButton";
 import { useAutoStart } from "./use-auto-start";
 
 function SectionTracker({ attempt: { sections, currentSection } }: { attempt: Attempt }) {
@@ -53,6 +56,7 @@ function SectionTracker({ attempt: { sections, currentSection } }: { attempt: At
 
 export function Interstitial({ attempt }: { attempt: Attempt }) {
   const navigation = useAppNavigation();
+  const catalog = useCatalog();
   const { tones } = usePalette();
   const [shortfall, setShortfall] = useState<Shortfall | null>(null);
   const startNextSection = useStudyMutation(startSection, setShortfall);
@@ -68,7 +72,9 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
     <Page
       width="narrow"
       body="centered"
+      title={getAttemptTitle(catalog, attempt)}
       onBack={navigation.goBack}
+      actions={<AbandonButton target={target} />}
       footer={
         <>
           {offersBreak && (

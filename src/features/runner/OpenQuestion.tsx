@@ -1,37 +1,47 @@
 import { StyleSheet } from "react-native";
-import type { Question } from "@/catalog/types";
 import { AppText, Column, Row, Tag } from "@/components/kit";
 import { Stem } from "@/components/question/Stem";
+import { formatQuestionNumber } from "@/components/ResumeCard";
 import { HARDEST } from "@/rules/adaptive";
+import { CHOICE_LETTERS } from "@/rules/exam";
 import { space } from "@/theme";
 import { ChoiceRow } from "./ChoiceRow";
 import { FlagToggle } from "./FlagToggle";
-import { useRunnerSession } from "./runner-session";
+import { useRunnerSession, useRunnerState } from "./runner-session";
 
-interface OpenQuestionProps {
-  question: Question;
-  heading: string;
-  isRedo: boolean;
+function QuestionHeading() {
+  const { attempt } = useRunnerSession();
+  const position = useRunnerState((state) => state.position);
+  return (
+    <AppText type="label" role="heading" aria-live="polite" soft style={styles.heading}>
+      {formatQuestionNumber(attempt, position)}
+    </AppText>
+  );
 }
 
-export function OpenQuestion({ question, heading, isRedo }: OpenQuestionProps) {
+function DifficultyTag() {
+  const { difficulty, section } = useRunnerState((state) => state.question);
+  return <Tag label={`Difficulty ${difficulty} of ${HARDEST}`} tone={section} />;
+}
+
+function CurrentStem() {
+  return <Stem question={useRunnerState((state) => state.question)} />;
+}
+
+export function OpenQuestion({ isRedo }: { isRedo: boolean }) {
   const { kind } = useRunnerSession().attempt;
   return (
     <>
       <Row style={styles.top}>
-        <AppText type="label" role="heading" aria-live="polite" soft style={styles.heading}>
-          {heading}
-        </AppText>
+        <QuestionHeading />
         {isRedo && <Tag label="Redo" icon="refresh" />}
-        {kind === "adaptive" && (
-          <Tag label={`Difficulty ${question.difficulty} of ${HARDEST}`} tone={question.section} />
-        )}
+        {kind === "adaptive" && <DifficultyTag />}
         <FlagToggle />
       </Row>
-      <Stem question={question} />
+      <CurrentStem />
       <Column gap="sm" role="radiogroup" aria-label="Answer choices">
-        {question.choices.map((spans, index) => (
-          <ChoiceRow key={index} index={index} spans={spans} />
+        {CHOICE_LETTERS.map((letter, index) => (
+          <ChoiceRow key={letter} index={index} />
         ))}
       </Column>
     </>

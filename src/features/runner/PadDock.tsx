@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeInDown, SlideInRight } from "react-native-reanimated";
@@ -7,7 +7,7 @@ import { ScratchPad } from "@/components/scratch-pad/ScratchPad";
 import { setPreferences, usePreferences, type PadSize } from "@/hooks/use-preferences";
 import type { SectionKind } from "@/rules/exam";
 import { space, TOUCH_TARGET, useBreakpoints, usePalette } from "@/theme";
-import { useRunnerSession } from "./runner-session";
+import { useRunnerSession, useRunnerState } from "./runner-session";
 
 const resizePad = (section: SectionKind, size: PadSize) =>
   setPreferences({ padSizes: { ...usePreferences.getState().padSizes, [section]: size } });
@@ -47,9 +47,22 @@ const PadHandles = memo(function PadHandles({
   );
 });
 
+function QuestionPad({ leading }: { leading: ReactNode }) {
+  const { attachPad, getInk, saveInk } = useRunnerSession();
+  const questionId = useRunnerState((state) => state.question.id);
+  return (
+    <ScratchPad
+      ref={attachPad}
+      pageId={questionId}
+      initialInk={getInk(questionId)}
+      onSave={(ink) => saveInk(questionId, ink)}
+      leading={leading}
+    />
+  );
+}
+
 /** Below the question on a phone. On a tablet it is to the right, over the question where a passage leaves no room. */
-export function PadDock({ questionId, section }: { questionId: string; section: SectionKind }) {
-  const session = useRunnerSession();
+export function PadDock({ section }: { section: SectionKind }) {
   const { panel, lineEdge, line, well, inkSoft } = usePalette();
   const { isTablet, isExtraWide } = useBreakpoints();
   const size = usePreferences((preferences) => preferences.padSizes[section]);
@@ -89,13 +102,7 @@ export function PadDock({ questionId, section }: { questionId: string; section: 
         style={[styles.fill, isTablet ? styles.leftEdge : styles.topEdge, { borderColor: lineEdge }]}
       >
         <GestureHandlerRootView style={styles.fill}>
-          <ScratchPad
-            key={questionId}
-            ref={session.attachPad}
-            initialInk={session.getInk(questionId)}
-            onSave={(ink) => session.saveInk(questionId, ink)}
-            leading={<PadHandles section={section} size={size} isTablet={isTablet} />}
-          />
+          <QuestionPad leading={<PadHandles section={section} size={size} isTablet={isTablet} />} />
         </GestureHandlerRootView>
       </Animated.View>
     </View>

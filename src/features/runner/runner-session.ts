@@ -1,6 +1,8 @@
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
+import { isFirstOfPassage } from "@/catalog/catalog";
+import type { Question } from "@/catalog/types";
 import type { ScratchPadHandle } from "@/components/scratch-pad/ScratchPad";
 import type { Services } from "@/hooks/services";
 import { isInTime } from "@/rules/deadlines";
@@ -20,6 +22,9 @@ import { closeSection } from "@/study/sections";
 
 interface RunnerState {
   position: number;
+  question: Question;
+  /** The question is the first of its passage. */
+  startsPassage: boolean;
   /** Keyed by position. Holds each question that has been displayed and is still open. */
   drafts: Record<number, Draft>;
 }
@@ -32,8 +37,19 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
   const { attempt } = data;
   const questionIds = currentQuestionIds(attempt);
   const deadline = currentDeadline(attempt) ?? Infinity;
+
+  function getQuestionState(position: number) {
+    const question = study.catalog.question(questionIds[position] ?? "");
+    if (!question) throw new Error(`questionId "${questionIds[position]}" is not in the catalog.`);
+    return {
+      position,
+      question,
+      startsPassage: isFirstOfPassage(study.catalog, question, questionIds[position - 1]),
+    };
+  }
+
   const store = createStore<RunnerState>(() => ({
-    position: attempt.position,
+    ...getQuestionState(attempt.position),
     drafts: indexByPosition(data.drafts),
   }));
   const inkByAnswerId = new Map<string, string | null>(data.ink);
@@ -61,7 +77,10 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
   }
 
   function saveDrafts(changedDrafts: Draft[], position = getPosition()) {
-    store.setState((state) => ({ position, drafts: { ...state.drafts, ...indexByPosition(changedDrafts) } }));
+    store.setState((state) => ({
+      ...(position !== state.position && getQuestionState(position)),
+      drafts: { ...state.drafts, ...indexByPosition(changedDrafts) },
+    }));
     for (const draft of changedDrafts) saves.keep(draft.id, () => keepDraft(study, draft, getPosition()));
   }
 

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useStore } from "zustand";
 import { Dialog, ListRow, RaisedButton, RowGroup } from "@/components/kit";
 import { useServices } from "@/hooks/services";
 import { resetPreferences } from "@/hooks/use-preferences";
@@ -7,6 +8,10 @@ import { useStudyMutation } from "@/hooks/use-study";
 export function DeleteDataRow() {
   const { sync, documentSharing } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isSyncOff = useStore(sync.status, (status) => status.phase === "off");
+  const cloudText = isSyncOff
+    ? `. Sync is off, so your ${sync.service} is left as it is`
+    : `, and any copy it synced to your ${sync.service}`;
   // The reminder is cancelled by the root, which observes that no section is running.
   const deleteAllData = useStudyMutation(async () => {
     await documentSharing.deleteExports();
@@ -27,7 +32,7 @@ export function DeleteDataRow() {
       {isConfirming && (
         <Dialog
           title="Delete all your data?"
-          text={`This deletes your answers, drawings, writing, word cards, plan and settings from this device and from your ${sync.service}. It can’t be undone. If you have a pass, you keep it.`}
+          text={`This deletes your answers, drawings, writing, word cards, plan and settings from this device${cloudText}. It can’t be undone. If you have a pass, you keep it.`}
           onClose={() => setIsConfirming(false)}
           actions={
             <>
