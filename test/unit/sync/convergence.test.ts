@@ -8,6 +8,7 @@ import { isMarkerName } from "@/sync/file-names";
 import {
   createHarness,
   getStatus,
+  readRows,
   readSnapshot,
   START_TIME,
   syncInOrder,
@@ -41,6 +42,16 @@ async function readItemKeys({ connection }: Device) {
   ];
   const drafts = await queryKeys("select attemptId, questionId, choice from drafts where choice is not null");
   return { recorded, all: [...recorded, ...drafts] };
+}
+
+/** Omits `position` from open tests: `savePosition` stores it locally and does not sync it. */
+async function readSharedState(device: Device) {
+  const attempts = (await readRows(device, "attempts")).map((attempt) =>
+    attempt.state === "in_progress" && attempt.kind === "mini"
+      ? { ...attempt, position: undefined }
+      : attempt,
+  );
+  return { ...(await readSnapshot(device)), attempts };
 }
 
 /** The student discards this device's items, which may still exist on another device. */
@@ -160,8 +171,9 @@ async function checkHistory(harness: Harness, steps: HistoryStep[]) {
   // A new device shows that the cloud alone contains the converged state.
   const newDevice = await harness.createDevice();
   await newDevice.sync.run();
-  const expectedSnapshot = await readSnapshot(newDevice);
-  for (const device of Object.values(devices)) expect(await readSnapshot(device)).toEqual(expectedSnapshot);
+  const expectedSnapshot = await readSharedState(newDevice);
+  for (const device of Object.values(devices))
+    expect(await readSharedState(device)).toEqual(expectedSnapshot);
 
   const finalKeys = (await readItemKeys(newDevice)).recorded;
   const { expectations } = simulation;
