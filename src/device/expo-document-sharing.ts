@@ -16,6 +16,9 @@ import {
 
 const IMAGE_PIXELS_PER_POINT = 2;
 
+/** Without `textZoom`, Android's print web view scales text by the system font size, which breaks a fixed layout. */
+const PAGE_OPTIONS = { ...LETTER_PAGE, textZoom: 100 };
+
 const FILE_TYPES = {
   png: { mimeType: "image/png", UTI: "public.png" },
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
@@ -60,7 +63,7 @@ export const expoDocumentSharing: DocumentSharing = {
   async shareSvgPdf(svg, target) {
     const { uri } = await printToFileAsync({
       html: buildSvgPageHtml(svg, await loadFontCss()),
-      ...LETTER_PAGE,
+      ...PAGE_OPTIONS,
     });
     await shareFile(uri, "pdf", target);
   },
@@ -76,7 +79,7 @@ export const expoDocumentSharing: DocumentSharing = {
     const { uri } = await printToFileAsync({
       html: buildTextHtml(textDocument, await loadFontCss()),
       margins,
-      ...LETTER_PAGE,
+      ...PAGE_OPTIONS,
     });
     await shareFile(uri, "pdf", target);
   },
