@@ -6,10 +6,10 @@ const native = (platform) => ({
   testMatch: ["<rootDir>/test/native/**/*.test.ts?(x)"],
   moduleNameMapper,
   resolver: "react-native-worklets/jest/resolver",
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
-  // These packages ship untranspiled modules.
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native/support/native-modules.ts"],
+  // These packages ship untranspiled modules or font files.
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@notifee|d3-|internmap|standard-navigation))",
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@notifee|katex|standard-navigation))",
   ],
 });
 

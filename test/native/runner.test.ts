@@ -1,0 +1,103 @@
+import notifee, { AuthorizationStatus, type TimestampTrigger } from "@notifee/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
+import { MINUTE_MS, SECOND_MS } from "@/rules/calendar";
+import {
+  advanceClock,
+  pressAndroidBack,
+  pressButton,
+  pressControl,
+  queryHeading,
+  selectOption,
+} from "./support/controls";
+import { buyPass, openBriefing } from "./support/flows";
+import { launchAsNewStudent, registerAppTestHooks } from "./support/launch-app";
+
+const SECTION_DURATION_MS = 30 * MINUTE_MS;
+
+registerAppTestHooks();
+
+async function startFullTest(authorizationStatus = AuthorizationStatus.AUTHORIZED) {
+  const settings = { ...(await notifee.getNotificationSettings()), authorizationStatus };
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValue(settings);
+  jest.mocked(notifee.requestPermission).mockResolvedValue(settings);
+  await launchAsNewStudent();
+  await buyPass();
+  await openBriefing("Full Test 1");
+  await pressButton("Start test");
+}
+
+describe("haptics", () => {
+  beforeEach(() => startFullTest());
+
+  test("choosing an answer plays the selection haptic", async () => {
+    await selectOption(/^B,/);
+    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("flagging a question plays a light impact", async () => {
+    await pressControl("checkbox", "Flag");
+    expect(jest.mocked(Haptics.impactAsync).mock.calls).toEqual([[Haptics.ImpactFeedbackStyle.Light]]);
+  });
+
+  test("a warning plays once at five minutes and once at one minute", async () => {
+    const deadline = Date.now() + SECTION_DURATION_MS;
+    const warningCounts: number[] = [];
+    for (const remainingSeconds of [301, 299, 61, 59, 1]) {
+      await advanceClock(deadline - remainingSeconds * SECOND_MS - Date.now());
+      warningCounts.push(jest.mocked(Haptics.notificationAsync).mock.calls.length);
+    }
+    expect(warningCounts).toEqual([0, 1, 1, 2, 2]);
+  });
+
+  test("a rejected haptic does not affect the choice", async () => {
+    jest.mocked(Haptics.selectionAsync).mockRejectedValueOnce(new Error("No haptic engine"));
+    await selectOption(/^B,/);
+    expect(screen.getByRole("radio", { name: /^B,/ })).toBeChecked();
+  });
+});
+
+describe("the notification permission", () => {
+  test("when granted, a reminder is scheduled for the section's deadline", async () => {
+    await startFullTest(AuthorizationStatus.AUTHORIZED);
+    const [, trigger] = jest.mocked(notifee.createTriggerNotification).mock.lastCall ?? [];
+    const { timestamp } = trigger as TimestampTrigger;
+    expect((timestamp - Date.now()) / MINUTE_MS).toBeCloseTo(SECTION_DURATION_MS / MINUTE_MS, 1);
+  });
+
+  test("when refused, the section still ends at its deadline, with no reminder", async () => {
+    await startFullTest(AuthorizationStatus.DENIED);
+    await advanceClock(SECTION_DURATION_MS + SECOND_MS);
+    expect(queryHeading("Quantitative is submitted")).toBeOnTheScreen();
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+    expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+});
+
+if (Platform.OS === "android") {
+  describe("the back button", () => {
+    beforeEach(async () => {
+      await startFullTest();
+      await selectOption(/^B,/);
+      await pressAndroidBack();
+    });
+
+    test("opens the exit dialog instead of leaving the test", () => {
+      expect(queryHeading("Leave this test?")).toBeOnTheScreen();
+    });
+
+    test("closes the exit dialog when pressed again", () => {
+      // While a Modal is open, Android sends the press to the Modal and not to BackHandler.
+      fireEvent(screen.getByRole("heading", { name: "Leave this test?" }), "requestClose");
+      expect(queryHeading("Leave this test?")).toBeNull();
+      expect(queryHeading(/^Question 1\b/)).toBeOnTheScreen();
+    });
+
+    test("keeps the answer when the student leaves and resumes", async () => {
+      await pressButton("Leave, the clock runs on");
+      await pressButton("Resume");
+      expect(screen.getByRole("radio", { name: /^B,/ })).toBeChecked();
+    });
+  });
+}
