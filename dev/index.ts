@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { lazy } from "react";
 import { createRoot } from "../app/create-root";
 import { BrowserDateField } from "./BrowserDateField";
 import { browserReminders } from "./browser-reminders";
@@ -11,18 +12,26 @@ import { mountDevDrawer } from "./dev-drawer";
 import { createLocalPassStore } from "./local-pass-store";
 import { acquireTabLock } from "./tab-lock";
 
-const tabLock = acquireTabLock();
+function startApp(): void {
+  const tabLock = acquireTabLock();
 
-registerRootComponent(
-  createRoot({
-    connectToSqlite: () => tabLock.then(connectWithDevOptions),
-    content: getDevContent(),
-    now: getDevTime,
-    createPassStore: createLocalPassStore,
-    cloud: createDevCloud(),
-    reminders: browserReminders,
-    documentSharing: browserSharing,
-    DateField: BrowserDateField,
-  }),
-);
-mountDevDrawer();
+  registerRootComponent(
+    createRoot({
+      connectToSqlite: () => tabLock.then(connectWithDevOptions),
+      content: getDevContent(),
+      now: getDevTime,
+      createPassStore: createLocalPassStore,
+      cloud: createDevCloud(),
+      reminders: browserReminders,
+      documentSharing: browserSharing,
+      DateField: BrowserDateField,
+    }),
+  );
+  mountDevDrawer();
+}
+
+if (new URLSearchParams(location.search).has("gallery")) {
+  registerRootComponent(lazy(() => import("./content-gallery")));
+} else {
+  startApp();
+}
