@@ -2,14 +2,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import type { Span } from "@/catalog/rich-text";
 import { corner, space, typeScale, usePalette } from "@/theme";
 import { SpanLine } from "./SpanLine";
-import { columnWidths } from "./table-columns";
+import { columnWidths, isTextColumn } from "./table-columns";
 import { useFontScale } from "./use-font-scale";
 
 const WIDEST_TABLE = 480;
 /** What a column gets beyond its text where the screen has the room. */
 const COLUMN_EASE = space.xxl;
-
-const isWording = (span: Span) => (typeof span === "string" ? /[a-z]/i.test(span) : span.kind !== "math");
 
 /** Scrolls sideways only when even its wrapped columns are too wide, as with large text. */
 export function RichTable({ rows }: { rows: Span[][][] }) {
@@ -21,7 +19,6 @@ export function RichTable({ rows }: { rows: Span[][][] }) {
   }));
   const leastWidth = columns.reduce((sum, column) => sum + column.width, 2 * space.sm);
   const fullWidth = columns.reduce((sum, column) => sum + column.flexGrow, leastWidth);
-  const hasRowNames = rows.slice(1).some(([cell]) => cell?.some(isWording));
   const header = { backgroundColor: palette.well };
   const ruled = { borderTopWidth: 1, borderColor: palette.line };
   return (
@@ -53,7 +50,7 @@ export function RichTable({ rows }: { rows: Span[][][] }) {
                   <SpanLine
                     spans={spans}
                     type={row === 0 ? "label" : "small"}
-                    center={column > 0 || !hasRowNames}
+                    center={!isTextColumn(rows, column)}
                   />
                 </View>
               ))}

@@ -12,3 +12,12 @@ export function columnWidths(rows: Span[][][]): { least: number; full: number }[
     };
   });
 }
+
+const hasWords = (span: Span) => (typeof span === "string" ? /[a-z]/i.test(span) : span.kind !== "math");
+
+/** Whether the column holds row names or phrases, as opposed to values such as "12" or "12 feet". */
+export function isTextColumn(rows: Span[][][], columnIndex: number): boolean {
+  const bodyCells = rows.slice(1).map((row) => row[columnIndex] ?? []);
+  if (columnIndex === 0) return bodyCells.some((cell) => cell.some(hasWords));
+  return bodyCells.every(([firstSpan = ""]) => hasWords(firstSpan));
+}

@@ -16,6 +16,8 @@ import { NO_BREAK_SPACE, WORD_JOINER } from "./runs";
 
 /** The widest formula, in ems, that is kept on one line: what fits a choice on a small phone. */
 const SHORT_FORMULA = 11;
+/** The widest bracketed group, in ems, that stays on one line when its formula wraps. */
+const SHORT_GROUP = 6;
 const SMALLEST_SIZE = 0.62;
 
 function innerRow(nodes: MathNode[], size: number): BoxRow {
@@ -32,8 +34,10 @@ function enclose(shape: BracketShape, body: BoxRow, size: number): Box[] {
   return [textBox(shape + glue, size), ...body.boxes, textBox(CLOSING_BRACKET[shape] + glue, size)];
 }
 
+const isNegativeSign = (node: MathNode | undefined) => node?.kind === "symbol" && node.text === "−";
+
 /** `space` is what follows a sign: an ordinary space where the formula may wrap. */
-function setNodes(nodes: MathNode[], size: number, space: string): Box[] {
+function setNodes(nodes: MathNode[], size: number, space: string, fontScale = 1): Box[] {
   const boxes: Box[] = [];
   nodes.forEach((node, position) => {
     switch (node.kind) {
@@ -50,6 +54,8 @@ function setNodes(nodes: MathNode[], size: number, space: string): Box[] {
         return boxes.push(textBox(before + node.text + after, size));
       }
       case "fraction":
+        // Without a gap, a negative sign reads as part of the fraction bar.
+        if (isNegativeSign(nodes[position - 1])) boxes.push(textBox(NO_BREAK_SPACE, size));
         return boxes.push(fractionBox(innerRow(node.top, size * 0.9), innerRow(node.bottom, size * 0.9)));
       case "power": {
         const body = innerRow(node.body, size * 0.72);
@@ -64,24 +70,49 @@ function setNodes(nodes: MathNode[], size: number, space: string): Box[] {
         );
       case "bar":
         return boxes.push(barBox(innerRow(node.body, size)));
-      case "brackets":
+      case "brackets": {
         // Unicode also lets a line break between ")" and "(".
         if (nodes[position - 1]?.kind === "brackets" && space === NO_BREAK_SPACE) {
           boxes.push(textBox(WORD_JOINER, size));
         }
-        return boxes.push(...enclose(node.open, rowOf(setNodes(node.body, size, space)), size));
+        const unbrokenBody = innerRow(node.body, size);
+        const isShortGroup = unbrokenBody.width * fontScale <= SHORT_GROUP;
+        const body = isShortGroup ? unbrokenBody : rowOf(setNodes(node.body, size, space, fontScale));
+        return boxes.push(...enclose(node.open, body, size));
+      }
     }
   });
   return boxes;
 }
 
+/** Splits "a + b = c" into "a + b =" and "c". */
+function splitAfterRelations(nodes: MathNode[]): MathNode[][] {
+  const relationIndex = nodes.slice(0, -1).findIndex((node) => node.kind === "relation");
+  if (relationIndex === -1) return [nodes];
+  return [nodes.slice(0, relationIndex + 1), ...splitAfterRelations(nodes.slice(relationIndex + 1))];
+}
+
+/** A long formula wraps after its relations, and after operators only in a side that is itself too long. */
+function typesetFormula(nodes: MathNode[], fontScale: number): Box[] {
+  const unbrokenRow = innerRow(nodes, 1);
+  if (unbrokenRow.width * fontScale <= SHORT_FORMULA) return unbrokenRow.boxes;
+  const sides = splitAfterRelations(nodes);
+  if (sides.length === 1) return setNodes(nodes, 1, " ", fontScale);
+  return sides.flatMap((side, index) => [
+    ...(index > 0 ? [textBox(" ", 1)] : []),
+    ...typesetFormula(side, fontScale),
+  ]);
+}
+
+/** Prevents a line break after the hyphen in "x-axis" or "-less", where the hyphen starts a span. */
+const joinLeadingHyphen = (text: string) => text.replace(/^-/, `-${WORD_JOINER}`);
+
 /** Turns a paragraph into boxes. A line may wrap at an ordinary space in a text box, and nowhere else. */
 export function typeset(spans: Span[], fontScale = 1): Box[] {
   return spans.flatMap((span) => {
-    if (typeof span === "string") return textBox(span, 1);
-    if (span.kind !== "math") return textBox(span.text, 1, span.kind);
-    const whole = innerRow(span.nodes, 1);
-    return whole.width * fontScale <= SHORT_FORMULA ? whole.boxes : setNodes(span.nodes, 1, " ");
+    if (typeof span === "string") return textBox(joinLeadingHyphen(span), 1);
+    if (span.kind !== "math") return textBox(joinLeadingHyphen(span.text), 1, span.kind);
+    return typesetFormula(span.nodes, fontScale);
   });
 }
 
