@@ -11,12 +11,19 @@ const TALLEST_PLOT = 170;
 const AXIS = { stroke: "soft", weight: 1.3 } as const;
 const AXIS_NAME = { words: "bold", size: SMALL_SIZE } as const;
 
+/** The first category's distance from the value axis, in slots. A line chart's "0" is on the axis. */
+const getCategoryOffset = ({ kind, categories }: ChartFigure) =>
+  kind === "line" && categories[0] === "0" ? 0 : 0.5;
+
 /** The numbers and name to the left of the plot. */
-function valueAxis({ range, step, yLabel }: ChartFigure, heightOf: (value: number) => number): Mark[] {
+function valueAxis(figure: ChartFigure, heightOf: (value: number) => number): Mark[] {
+  const { range, step, yLabel } = figure;
   const top = heightOf(range[1]);
   const stride = heightOf(range[0] + step) < 14 ? 2 : 1;
+  // A data point on the axis needs a wider gap, or it reads as a trailing zero.
+  const gap = getCategoryOffset(figure) === 0 ? 11 : 6;
   const numbers = stepsOver(range, step * stride).map((value) =>
-    labelBeside(numeral(value), [0, heightOf(value)], 180, 6, "soft"),
+    labelBeside(numeral(value), [0, heightOf(value)], 180, gap, "soft"),
   );
   if (!yLabel) return numbers;
   const lettering = typeset(yLabel, { ...AXIS_NAME, wrapAt: top + 30 });
@@ -25,7 +32,9 @@ function valueAxis({ range, step, yLabel }: ChartFigure, heightOf: (value: numbe
   return [...numbers, { kind: "label", lettering, box, paint: "soft", isTurned: true }];
 }
 
-function categoryAxis({ categories, xLabel }: ChartFigure, slot: number, isStaggered: boolean): Mark[] {
+function categoryAxis(figure: ChartFigure, slot: number, isStaggered: boolean): Mark[] {
+  const { categories, xLabel } = figure;
+  const categoryOffset = getCategoryOffset(figure);
   const marks = categories.flatMap((name, index) => {
     const lettering = typeset(name, {
       words: "regular",
@@ -34,12 +43,12 @@ function categoryAxis({ categories, xLabel }: ChartFigure, slot: number, isStagg
     });
     // The padding keeps neighbors from reading as one word.
     const padded = { ...lettering, width: lettering.width + 3 };
-    const x = (index + 0.5) * slot;
+    const x = (index + categoryOffset) * slot;
     if (!isStaggered || index % 2 === 0) return [labelBeside(padded, [x, 0], 270, 7)];
     return [tick([x, -3], 90, 3, AXIS), labelBeside(padded, [x, 0], 270, 24)];
   });
   if (!xLabel) return marks;
-  const below: Vector = [(slot * categories.length) / 2, boundsOf(marks).bottom];
+  const below: Vector = [((categories.length - 1) / 2 + categoryOffset) * slot, boundsOf(marks).bottom];
   return [...marks, labelBeside(typeset(xLabel, AXIS_NAME), below, 270, 8, "soft")];
 }
 
@@ -49,12 +58,14 @@ function drawChart(figure: ChartFigure, height: number, isStaggered: boolean): M
   const marks = valueAxis(figure, heightOf);
   const { left } = boundsOf(marks);
   const width = CANVAS.width + left - (isStaggered ? 16 : 4);
-  const slot = width / categories.length;
+  const categoryOffset = getCategoryOffset(figure);
+  // The plot ends half a slot after the last category.
+  const slot = width / (categoryOffset + categories.length - 0.5);
   const barWidth = Math.min(38, (slot * (series ? 0.72 : 0.6)) / values.length);
   const floor = heightOf(Math.min(Math.max(0, range[0]), range[1]));
   const pointOf = (value: number, index: number, row: number): Vector => {
     const shift = kind === "bar" ? (row - (values.length - 1) / 2) * (barWidth + 2) : 0;
-    return [(index + 0.5) * slot + shift, heightOf(value)];
+    return [(index + categoryOffset) * slot + shift, heightOf(value)];
   };
 
   const data = values.map((list, row) => {
@@ -109,7 +120,7 @@ function drawChart(figure: ChartFigure, height: number, isStaggered: boolean): M
       isMultiple(value - range[0], step) ? "grid" : "faintGrid",
     );
   const needsHalves = !showValues && values.flat().some((value) => !isMultiple(value - range[0], step));
-  const uprights = kind === "line" ? stepsOver([slot / 2, width], slot) : [];
+  const uprights = kind === "line" ? stepsOver([categoryOffset * slot, width], slot) : [];
   return [
     ...uprights.flatMap((x) => gridLine([x, 0], [x, height], marks, "faintGrid")),
     ...stepsOver(range, needsHalves ? step / 2 : step).flatMap(rule),

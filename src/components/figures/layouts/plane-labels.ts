@@ -1,7 +1,7 @@
-import { boxAround, centerOf, distanceToSegment, segmentsOf, sizeOf, type Size } from "../boxes";
-import type { Mark } from "../marks";
+import { boxAround, boxAt, centerOf, distanceToSegment, segmentsOf, sizeOf, type Size } from "../boxes";
+import { labelsIn, type Mark } from "../marks";
 import { isPrinted, locate } from "../named-points";
-import { beside, placed } from "../placement";
+import { beside, isClear, placed } from "../placement";
 import { typeset } from "../typeset";
 import { distance, heading, polar, type Vector } from "../vector";
 import { angleMarks } from "./angle-labels";
@@ -12,6 +12,8 @@ import { dimensionMarks, isDivided, sideLabel } from "./side-labels";
 
 const DIRECTIONS = stepsOver([0, 345], 15);
 const PROBE = 14;
+/** A point's letter any closer to an axis number reads as a pair with it, such as "B 4". */
+const AXIS_LABEL_CLEARANCE = 8;
 
 /** Spots around a point, starting in the widest gap between its lines and away from the figure's middle. */
 function around(point: Vector, size: Size, middle: Vector, marks: Mark[]): Vector[] {
@@ -41,6 +43,7 @@ function atEnds(from: Vector, to: Vector, size: Size): Vector[] {
 export function withPlaneLabels(scene: Scene, linework: Mark[]): Mark[] {
   const { figure, points, frame } = scene;
   const marks = [...linework];
+  const axisLabels = labelsIn(linework);
   const sides = Object.entries(figure.sides ?? {});
   const isLevel = sizeOf(boxAround(Object.values(points))).height < 1;
   const middle = centerOf(
@@ -61,7 +64,11 @@ export function withPlaneLabels(scene: Scene, linework: Mark[]): Mark[] {
     if (!text) continue;
     const lettering = typeset(text);
     const above = isLevel ? [beside(point, 90, lettering, 8)] : [];
-    marks.push(placed(lettering, [...above, ...around(point, lettering, middle, marks)], marks));
+    const spots = [...above, ...around(point, lettering, middle, marks)];
+    const preferredSpots = spots.filter((spot) =>
+      isClear(boxAt(spot, lettering), axisLabels, AXIS_LABEL_CLEARANCE),
+    );
+    marks.push(placed(lettering, [...preferredSpots, ...spots], marks));
   }
   for (const shape of figure.draw) {
     if (!("name" in shape) || !shape.name) continue;
