@@ -7,7 +7,7 @@ export interface DevOptions {
   sampleResponseCount: number | null;
   /** Charges the sample student's questions to the free allowance, up to its total. */
   isSampleStudentFree: boolean;
-  /** Stores the largest text size at launch, so that it also applies to onboarding. */
+  /** Scales text as a phone's largest system font size would, since a browser has no such setting. */
   hasLargestText: boolean;
   /** Adds a 20-question full test to each level. */
   hasShortTest: boolean;

@@ -17,8 +17,9 @@ import { refreshStandings } from "@/storage/standings";
 import { loadHome } from "@/study/home";
 import { finishLesson } from "@/study/lessons";
 import { enroll } from "@/study/profile";
-import { TEXT_SCALES, updateSettings } from "@/study/settings";
+import { updateSettings } from "@/study/settings";
 import { openStudy } from "@/study/study";
+import { largestFontScale } from "@/theme";
 import { getDevTime } from "./dev-clock";
 
 const LEVEL = "upper";
@@ -131,7 +132,7 @@ async function openDevStudy(connection: SqlConnection, now: () => number) {
 }
 
 export async function seedLargestText(connection: SqlConnection): Promise<void> {
-  await updateSettings(await openDevStudy(connection, getDevTime), { textScale: TEXT_SCALES.largest });
+  await updateSettings(await openDevStudy(connection, getDevTime), { textScale: largestFontScale("body") });
 }
 
 /** Replaces all data with an Upper Level student in week 4 of 8, who has at least `responseCount` responses. */

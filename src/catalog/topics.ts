@@ -83,6 +83,8 @@ export const SECTION_NAMES: Record<SectionKind, string> = {
   verbal: "Verbal",
 };
 
+export const SHORT_SECTION_NAMES: Record<SectionKind, string> = { ...SECTION_NAMES, quant: "Quant" };
+
 export const LEVEL_FACTS: Record<ExamLevel, { name: string; grades: string }> = {
   middle: { name: "Middle Level", grades: "Grades 5–7" },
   upper: { name: "Upper Level", grades: "Grades 8–11" },

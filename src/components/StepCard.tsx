@@ -1,5 +1,5 @@
 import { usePalette, type ToneName } from "@/theme";
-import { AppText, Column, IconTile, Panel, RaisedButton, Row, type IconName } from "./kit";
+import { AppText, Column, RowIcon, Panel, RaisedButton, Row, type IconName } from "./kit";
 
 interface StepCardProps {
   overline: string;
@@ -17,7 +17,7 @@ export function StepCard({ overline, title, detail, icon, tone = "brand", action
   return (
     <Panel tone={tone} label={`${overline}: ${title}`}>
       <Row gap="md">
-        <IconTile name={icon} tone={tone} />
+        <RowIcon name={icon} tone={tone} />
         <Column grow>
           <AppText type="overline" color={text}>
             {overline}

@@ -1,5 +1,5 @@
-import { eq } from "drizzle-orm";
-import { isAmong, putRows } from "./batches";
+import { eq, sql as raw } from "drizzle-orm";
+import { isAmong } from "./batches";
 import type { Sql } from "./database";
 import { drawings } from "./schema";
 
@@ -24,5 +24,12 @@ export async function putInk(
   updatedAt: number,
 ): Promise<void> {
   if (ink === null) await sql.delete(drawings).where(eq(drawings.responseId, responseId));
-  else await putRows(sql, drawings, [{ responseId, ink, updatedAt }]);
+  else {
+    // Sync keeps the higher updatedAt, so it must increase even when the clock is set back.
+    const set = { ink, updatedAt: raw`max(${updatedAt}, ${drawings.updatedAt} + 1)` };
+    await sql
+      .insert(drawings)
+      .values({ responseId, ink, updatedAt })
+      .onConflictDoUpdate({ target: drawings.responseId, set });
+  }
 }

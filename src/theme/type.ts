@@ -36,5 +36,20 @@ export const typeScale = {
 
 export type TypeRole = keyof typeof typeScale;
 
-/** Large type grows less with the system's text size, so that titles still fit a phone. */
-export const largestFontScale = (role: TypeRole): number => (typeScale[role].fontSize >= 24 ? 1.3 : 2);
+/** Text that is read at length doubles. Labels and titles grow less, so that they still fit a phone. */
+const MAX_FONT_SCALES: Record<TypeRole, number> = {
+  passage: 2,
+  body: 2,
+  small: 1.6,
+  heading: 1.4,
+  strong: 1.4,
+  label: 1.3,
+  caption: 1.3,
+  overline: 1.3,
+  button: 1.2,
+  title: 1.2,
+  display: 1.1,
+  figure: 1,
+};
+
+export const largestFontScale = (role: TypeRole): number => MAX_FONT_SCALES[role];

@@ -1,8 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo, type ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { SectionKind } from "@/rules/exam";
 import { corner, usePalette, type ToneName } from "@/theme";
+import { useFontScale } from "../rich-text/use-font-scale";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
@@ -41,6 +42,15 @@ export function IconTile({
       <Icon name={name} size={size / 2} color={text} />
     </View>
   );
+}
+
+/** The window width, divided by the font scale, below which a row needs its whole width for text. */
+const MIN_SCALED_WIDTH_FOR_ROW_ICON = 280;
+
+/** The icon at the start of a row. It is omitted on a narrow window with large text. */
+export function RowIcon(props: ComponentProps<typeof IconTile>) {
+  const scaledWidth = useWindowDimensions().width / useFontScale("strong");
+  return scaledWidth >= MIN_SCALED_WIDTH_FOR_ROW_ICON && <IconTile {...props} />;
 }
 
 const styles = StyleSheet.create({

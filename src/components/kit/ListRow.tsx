@@ -2,7 +2,7 @@ import { Children, Fragment, type ReactNode } from "react";
 import { Pressable, StyleSheet, Switch, View } from "react-native";
 import { space, usePalette, type ToneName } from "@/theme";
 import { AppText } from "../AppText";
-import { Icon, IconTile, type IconName } from "./Icon";
+import { Icon, RowIcon, type IconName } from "./Icon";
 import { Panel } from "./Panel";
 import { Column } from "./Stacks";
 import { LockTag } from "./Tag";
@@ -22,7 +22,7 @@ function RowContent({ title, detail, icon, tone, status, trailing }: ListRowProp
   const { tones } = usePalette();
   return (
     <>
-      <IconTile name={icon} tone={tone} size={40} />
+      <RowIcon name={icon} tone={tone} size={40} />
       <Column grow>
         <AppText type="strong" color={tone === "wrong" ? tones.wrong.text : undefined}>
           {title}

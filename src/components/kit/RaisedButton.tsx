@@ -13,6 +13,8 @@ interface RaisedButtonProps {
   /** Shows the icon alone; the label is still spoken. */
   iconOnly?: boolean;
   compact?: boolean;
+  /** For a crowded toolbar: compact, able to shrink, and exempt from font scaling, as system toolbars are. */
+  toolbar?: boolean;
   grow?: boolean;
   disabled?: boolean;
 }
@@ -25,6 +27,7 @@ export function RaisedButton({
   icon,
   iconOnly,
   compact,
+  toolbar,
   grow,
   disabled,
 }: RaisedButtonProps) {
@@ -44,14 +47,15 @@ export function RaisedButton({
       style={({ pressed }) => [
         styles.button,
         { backgroundColor, borderColor, borderBottomColor },
-        (compact || iconOnly) && styles.compact,
+        (compact || toolbar || iconOnly) && styles.compact,
+        toolbar && styles.toolbar,
         grow && styles.grow,
         pressed && styles.pressed,
       ]}
     >
       {icon && <Icon name={icon} color={color} />}
       {!iconOnly && (
-        <AppText type="button" color={color} center style={styles.label}>
+        <AppText type="button" allowFontScaling={!toolbar} color={color} center style={styles.label}>
           {label}
         </AppText>
       )}
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   compact: { minHeight: 48, paddingHorizontal: space.md },
+  toolbar: { flexShrink: 1, minWidth: 84 },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
   pressed: { transform: [{ translateY: 2 }] },

@@ -53,7 +53,12 @@ export function WorkedAnswer({
         <Tag {...getOutcomeStyle(response)} />
       </Row>
       <Stem question={question} />
-      <GradedChoices question={question} marks={response} />
+      {/* Short choices share rows on a tablet, so that the steps fit on the same screen. */}
+      <GradedChoices
+        question={question}
+        marks={response}
+        columns={hasTwoColumns && !question.passageId ? 2 : 1}
+      />
       <Column gap="md" onLayout={onExplanationLayout}>
         {mistake && (
           <Callout tone="wrong" icon="search" title="Where your answer went wrong">

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { SECTION_NAMES } from "@/catalog/topics";
+import { SECTION_NAMES, SHORT_SECTION_NAMES } from "@/catalog/topics";
 import {
   AppText,
   Column,
@@ -43,8 +43,8 @@ function SectionTracker({ attempt: { sections, currentSection } }: { attempt: At
               />
               <Column style={styles.centered}>
                 <Icon name={index < currentSection ? "lock-closed" : SECTION_ICONS[section]} size={16} />
-                <AppText type="caption" soft={index !== currentSection} numberOfLines={1}>
-                  {SECTION_NAMES[section]}
+                <AppText type="caption" soft={index !== currentSection} allowFontScaling={false}>
+                  {SHORT_SECTION_NAMES[section]}
                 </AppText>
               </Column>
             </Column>

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { FadeInDown, SlideInRight } from "react-native-reanimated";
-import { AppText, Icon, Row, type IconName } from "@/components/kit";
+import { AppText, Icon } from "@/components/kit";
+import { PadButton } from "@/components/scratch-pad/PadButton";
 import { ScratchPad } from "@/components/scratch-pad/ScratchPad";
 import { setPreferences, usePreferences, type PadSize } from "@/hooks/use-preferences";
 import type { SectionKind } from "@/rules/exam";
@@ -12,40 +13,28 @@ import { useRunnerSession, useRunnerState } from "./runner-session";
 const resizePad = (section: SectionKind, size: PadSize) =>
   setPreferences({ padSizes: { ...usePreferences.getState().padSizes, [section]: size } });
 
-const PadHandles = memo(function PadHandles({
-  section,
-  size,
-  isTablet,
-}: {
-  section: SectionKind;
-  size: PadSize;
-  isTablet: boolean;
-}) {
-  const handles: [label: string, icon: IconName, size: PadSize][] = [
-    ["Close scratch pad", isTablet ? "chevron-forward" : "chevron-down", "closed"],
-  ];
-  if (!isTablet)
-    handles.push(
-      size === "tall"
-        ? ["Make the pad shorter", "contract", "short"]
-        : ["Make the pad taller", "expand", "tall"],
-    );
+/** Narrower windows have no room in the toolbar for the height button. */
+const MIN_WIDTH_FOR_HEIGHT_BUTTON = 360;
+
+function PadSizeButtons({ section, size }: { section: SectionKind; size: PadSize }) {
+  const { width, isTablet } = useBreakpoints();
+  const isTall = size === "tall";
   return (
-    <Row style={styles.handles}>
-      {handles.map(([label, icon, next]) => (
-        <Pressable
-          key={label}
-          role="button"
-          aria-label={label}
-          onPress={() => resizePad(section, next)}
-          style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+    <>
+      <PadButton label="Close scratch pad" onPress={() => resizePad(section, "closed")}>
+        <Icon name={isTablet ? "chevron-forward" : "chevron-down"} size={22} />
+      </PadButton>
+      {!isTablet && width >= MIN_WIDTH_FOR_HEIGHT_BUTTON && (
+        <PadButton
+          label={isTall ? "Make the pad shorter" : "Make the pad taller"}
+          onPress={() => resizePad(section, isTall ? "short" : "tall")}
         >
-          <Icon name={icon} size={22} />
-        </Pressable>
-      ))}
-    </Row>
+          <Icon name={isTall ? "contract" : "expand"} size={22} />
+        </PadButton>
+      )}
+    </>
   );
-});
+}
 
 function QuestionPad({ leading }: { leading: ReactNode }) {
   const { attachPad, getInk, saveInk } = useRunnerSession();
@@ -102,7 +91,7 @@ export function PadDock({ section }: { section: SectionKind }) {
         style={[styles.fill, isTablet ? styles.leftEdge : styles.topEdge, { borderColor: lineEdge }]}
       >
         <GestureHandlerRootView style={styles.fill}>
-          <QuestionPad leading={<PadHandles section={section} size={size} isTablet={isTablet} />} />
+          <QuestionPad leading={<PadSizeButtons section={section} size={size} />} />
         </GestureHandlerRootView>
       </Animated.View>
     </View>
@@ -118,7 +107,6 @@ const styles = StyleSheet.create({
   over: { position: "absolute", top: 0, right: 0, bottom: 0, width: "47%", minWidth: 320 },
   leftEdge: { borderLeftWidth: 2 },
   topEdge: { borderTopWidth: 2 },
-  handles: { gap: 0 },
   handle: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
@@ -126,7 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.sm,
   },
-  pressed: { opacity: 0.6 },
   bottomTab: { flexDirection: "row", borderTopWidth: 1 },
   sideTab: { borderLeftWidth: 1 },
 });

@@ -32,7 +32,7 @@ export function RunnerBar() {
     <Row gap="md" style={styles.bar}>
       <ExitButton />
       <Column grow gap="xs">
-        <AppText type="strong" role="heading" numberOfLines={1} color={usePalette().tones[tone].text}>
+        <AppText type="strong" role="heading" color={usePalette().tones[tone].text}>
           {deadline && section
             ? `${SECTION_NAMES[section]} · ${attempt.currentSection + 1} of ${attempt.sections.length}`
             : getAttemptTitle(catalog, attempt)}

@@ -26,12 +26,12 @@ export function TestFooter() {
       />
       <RaisedButton
         secondary
-        compact
+        toolbar
         label={session.attempt.kind === "diagnostic" ? "Skip" : "Leave blank"}
         onPress={leaveBlank}
       />
       <RaisedButton secondary iconOnly icon="grid" label="All questions" onPress={() => setDialog("grid")} />
-      <RaisedButton compact grow label={isLast ? "Finish" : "Next"} onPress={goToNext} />
+      <RaisedButton toolbar grow label={isLast ? "Finish" : "Next"} onPress={goToNext} />
       {dialog && (
         <QuestionGridDialog
           isEnding={dialog === "end"}

@@ -46,11 +46,16 @@ export function findClippedText(root: Locator): Promise<string[]> {
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const text = node.textContent?.trimEnd() ?? "";
       if (!text || !node.parentElement || node.parentElement.closest('[aria-hidden="true"]')) continue;
+      const textElement = node.parentElement;
       const range = document.createRange();
-      range.setStart(node, 0);
-      range.setEnd(node, text.length);
-      const bounds = range.getBoundingClientRect();
-      if (bounds.width > 0 && isClipped(bounds, node.parentElement)) clipped.push(text.slice(0, 60));
+      // Words are measured one by one, because a space at the end of a line may hang outside its box.
+      for (const word of text.matchAll(/\S+/g)) {
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        const bounds = range.getBoundingClientRect();
+        if (bounds.width > 0 && isClipped(bounds, textElement))
+          clipped.push(`"${word[0]}" in "${text.slice(0, 60)}"`);
+      }
     }
     return clipped;
   });

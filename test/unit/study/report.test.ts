@@ -66,3 +66,9 @@ test("ruling 29: a retake is marked", async () => {
   ]);
   expect(buildReportSvg(report)).toMatch(/retake/i);
 });
+
+test("ruling 29: a topic at 100% is never weakest", async () => {
+  await runDrill(study, "middle-fractions-1", [RIGHT, RIGHT, RIGHT]);
+  await runDrill(study, "middle-equations-1", [RIGHT, RIGHT, RIGHT]);
+  expect((await loadRankedTopics()).weakest).toEqual([]);
+});
