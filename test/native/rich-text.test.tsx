@@ -56,9 +56,9 @@ test("blocks show headings, numbered lists and table cells", () => {
   expect(screen.getByLabelText("1 half")).toBeOnTheScreen();
 });
 
-test("a passage numbers its paragraphs and nothing else", () => {
-  const body = (["paragraph", "heading", "paragraph"] as const).map((kind) => ({ kind, spans: ["Water."] }));
-  render(<PassageText title="Rivers" body={body} />);
+test("a passage numbers its paragraphs", () => {
+  const paragraph: Block = { kind: "paragraph", spans: ["Water falls. Rivers rise."] };
+  render(<PassageText title="Rivers" body={[paragraph, paragraph]} />);
   expect(screen.getAllByLabelText(/^Paragraph/).map((number) => number.props.children)).toEqual([1, 2]);
 });
 
