@@ -40,11 +40,20 @@ module.exports = defineConfig([
   },
   // `import()` would fetch in a browser; these files defer evaluation of code that is already bundled.
   { files: ["**/lazy-*.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  // Playwright requires an object pattern as a fixture's first parameter, even an empty one.
+  {
+    files: ["test/e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   {
     // A browser would hide these faults; Hermes has none of them.
     files: ["index.ts", "app/**", "src/**"],
     rules: {
+      "no-restricted-syntax": [
+        "error",
+        { selector: "MemberExpression[property.name='toSorted']", message: "Hermes has no toSorted." },
+      ],
       "no-restricted-globals": [
         "error",
         "window",

@@ -103,11 +103,16 @@ function isFactorAfterStack(node: MathNode, previous: MathNode | undefined): boo
   );
 }
 
+const isRootAfterNumber = (node: MathNode, previous: MathNode | undefined) =>
+  node.kind === "root" && previous?.kind === "number";
+
 function spokenMath(nodes: MathNode[]): string {
   return nodes
-    .map(
-      (node, at) => (isFactorAfterStack(node, nodes[at - 1]) ? "times " : "") + spokenNode(node, at, nodes),
-    )
+    .map((node, index) => {
+      const previous = nodes[index - 1];
+      const isImplicitProduct = isFactorAfterStack(node, previous) || isRootAfterNumber(node, previous);
+      return (isImplicitProduct ? "times " : "") + spokenNode(node, index, nodes);
+    })
     .join(" ")
     .replace(/\s+/g, " ")
     .replace(/ ?\. (?=\d+ repeating)/g, ".")

@@ -19,6 +19,7 @@ export interface SvgTextStyle {
   anchor?: "start" | "middle" | "end";
 }
 
+/** `SvgXml` does not decode entities, so text shown on screen must avoid & < > " and the straight apostrophe. */
 export function buildSvgText(text: string, x: number, y: number, style: SvgTextStyle): string {
   const { size, weight = "regular", color = lightPalette.ink, anchor = "start" } = style;
   const attributes = {

@@ -49,3 +49,8 @@ export async function readWorkItems(sql: Sql) {
 }
 
 export type WorkItems = Awaited<ReturnType<typeof readWorkItems>>;
+
+/** Deleted rows stay readable in the write-ahead log until it is truncated. Call it outside a transaction. */
+export async function truncateWriteAheadLog(sql: Sql): Promise<void> {
+  await sql.run("PRAGMA wal_checkpoint(TRUNCATE)");
+}

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Sql } from "@/storage/database";
+import { truncateWriteAheadLog } from "@/storage/erase";
 import { enqueueAllRows, listSyncFiles } from "@/storage/sync-files";
 import { listMarkers } from "@/storage/sync-markers";
 import { hasQueuedRows } from "@/storage/sync-rows";
@@ -126,7 +127,10 @@ export function createSync(study: Study, cloudFolder: CloudFolder): Sync {
       phase: "deviceOnly",
     }));
     if (generation === startGeneration) status.setState({ unsyncedItemCount: 0, ...result });
-    if (hasDataChanged) await notifyListeners(study.database);
+    if (!hasDataChanged) return;
+    await notifyListeners(study.database);
+    // The change may have been a deletion made on another device.
+    await study.database.read(truncateWriteAheadLog);
   }
 
   function scheduleCycle(): Promise<void> {
@@ -141,6 +145,7 @@ export function createSync(study: Study, cloudFolder: CloudFolder): Sync {
     generation += 1;
     try {
       await saveAction();
+      await study.database.read(truncateWriteAheadLog);
       const { isEnabled, lastSyncAt } = await study.database.read(readSyncSettings);
       const phase = isEnabled ? "syncing" : "off";
       status.setState({ phase, lastSyncAt, unsyncedItemCount: 0, rejectedFileCount: 0 });

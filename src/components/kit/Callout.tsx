@@ -4,6 +4,7 @@ import { corner, space, usePalette, type ToneName } from "@/theme";
 import { AppText } from "../AppText";
 import { Icon, type IconName } from "./Icon";
 import { Column } from "./Stacks";
+import { useAnnouncement } from "./use-announcement";
 
 interface CalloutProps {
   title?: string;
@@ -24,12 +25,9 @@ export function Callout({
   children,
 }: CalloutProps) {
   const colors = usePalette().tones[tone];
+  useAnnouncement(announce ? [title, text].filter(Boolean).join(". ") : null);
   return (
-    <View
-      role={announce ? "alert" : undefined}
-      aria-live={announce ? "polite" : undefined}
-      style={[styles.callout, { backgroundColor: colors.wash }]}
-    >
+    <View role={announce ? "alert" : undefined} style={[styles.callout, { backgroundColor: colors.wash }]}>
       <Icon name={icon} color={colors.text} />
       <Column grow gap="xs">
         {!!title && (

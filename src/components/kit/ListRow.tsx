@@ -77,7 +77,9 @@ export function SwitchRow({
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={content.title}
+          style={styles.switch}
           value={value}
           onValueChange={onChange}
           trackColor={trackColor}
@@ -110,6 +112,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.md,
   },
+  // iOS defaults to "flex-start".
+  switch: { alignSelf: "center" },
   group: { padding: 0, gap: 0, overflow: "hidden" },
   divider: { height: 1, marginHorizontal: 14 },
 });

@@ -12,7 +12,14 @@ type PendingQuery = Pick<UseQueryResult, "isError" | "refetch">;
 export function QueryFallback({ query }: { query: PendingQuery }) {
   const { brand } = usePalette().tones;
   if (!query.isError)
-    return <ActivityIndicator aria-label="Loading" size="large" color={brand.fill} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        size="large"
+        color={brand.fill}
+        style={styles.spinner}
+      />
+    );
   return (
     <IllustratedMessage pose="think" title="This didn’t load" text="Your work has not been changed.">
       <RaisedButton label="Try again" onPress={() => void query.refetch()} />

@@ -19,3 +19,4 @@ export * from "./Tag";
 export * from "../AppText";
 export * from "./TextField";
 export * from "./RadioCards";
+export * from "./use-announcement";

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 import { Column, ListRow, Meter, Page, IllustratedMessage, RaisedButton, RowGroup } from "@/components/kit";
 import { LevelCards } from "@/components/LevelCards";
 import { validateTestDate, TestDatePicker } from "@/components/TestDatePicker";
@@ -17,6 +18,16 @@ export function FirstRun() {
   const [level, setLevel] = useState<ExamLevel | null>(null);
   const [testDate, setTestDate] = useState<Day | null>(null);
   const saveProfile = useStudyMutation(enroll);
+
+  // The steps are not routes, so Android's back button would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== "android" || stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function finishOnboarding(goal: Goal) {
     const [diagnostic] = catalog.forms(goal.level, "diagnostic");

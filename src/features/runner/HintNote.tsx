@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Icon, Row } from "@/components/kit";
+import { AppText, Icon, Row, useAnnouncement } from "@/components/kit";
 import { useClockValue } from "@/hooks/use-clock";
 import { SECOND_MS } from "@/rules/calendar";
 import { guessWorth, hintFor } from "@/rules/coaching";
@@ -12,17 +12,20 @@ export function HintNote() {
   const startsPassage = useRunnerState((state) => state.startsPassage);
   const marks = useMarks((current) => current);
   const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now)), SECOND_MS);
-  if (!hint) return null;
   const skipText = startsPassage
     ? "Done reading and still stuck? It’s fine to skip."
     : "It’s fine to skip. A blank saves time.";
+  const message =
+    hint === "guess"
+      ? `Worth a guess: +${guessWorth(marks.eliminated.length).toFixed(2)} points on average`
+      : skipText;
+  useAnnouncement(hint ? message : null);
+  if (!hint) return null;
   return (
-    <Row role="alert" aria-live="polite" style={[styles.hint, { backgroundColor: wash }]}>
+    <Row role="alert" style={[styles.hint, { backgroundColor: wash }]}>
       <Icon name="bulb" size={18} color={color} />
       <AppText type="label" color={color} style={styles.text}>
-        {hint === "guess"
-          ? `Worth a guess: +${guessWorth(marks.eliminated.length).toFixed(2)} points on average`
-          : skipText}
+        {message}
       </AppText>
     </Row>
   );

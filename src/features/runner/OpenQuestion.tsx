@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Column, Row, Tag } from "@/components/kit";
+import { AppText, Column, Row, Tag, useAnnouncement } from "@/components/kit";
 import { Stem } from "@/components/question/Stem";
 import { formatQuestionNumber } from "@/components/ResumeCard";
 import { HARDEST } from "@/rules/adaptive";
@@ -12,9 +12,11 @@ import { useRunnerSession, useRunnerState } from "./runner-session";
 function QuestionHeading() {
   const { attempt } = useRunnerSession();
   const position = useRunnerState((state) => state.position);
+  const heading = formatQuestionNumber(attempt, position);
+  useAnnouncement(heading);
   return (
-    <AppText type="label" role="heading" aria-live="polite" soft style={styles.heading}>
-      {formatQuestionNumber(attempt, position)}
+    <AppText type="label" role="heading" soft style={styles.heading}>
+      {heading}
     </AppText>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Icon, RaisedButton, Row } from "@/components/kit";
+import { AppText, Icon, RaisedButton, Row, useAnnouncement } from "@/components/kit";
 import { getOutcomeStyle } from "@/components/question/outcome-styles";
 import { useCatalog } from "@/hooks/services";
 import { CHOICE_LETTERS } from "@/rules/exam";
@@ -12,11 +12,13 @@ function AnswerResult({ response }: { response: Response }) {
   const { icon, tone } = getOutcomeStyle(response);
   const color = tone ? tones[tone].text : inkSoft;
   const key = CHOICE_LETTERS[useCatalog().facts(response.questionId)?.correctIndex ?? -1];
+  const message = response.correct ? "That’s right!" : `The answer is ${key}`;
+  useAnnouncement(message);
   return (
-    <Row grow role="alert" aria-live="polite">
+    <Row grow role="alert">
       <Icon name={icon} size={28} color={color} />
       <AppText type="strong" color={color} style={styles.words}>
-        {response.correct ? "That’s right!" : `The answer is ${key}`}
+        {message}
       </AppText>
     </Row>
   );

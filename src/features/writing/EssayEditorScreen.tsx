@@ -15,7 +15,9 @@ import { PendingSaveGate } from "@/components/PendingSaveGate";
 function EssayEditor({ draft, onExit }: { draft: EssayDraft; onExit(): void }) {
   const { study, saves } = useServices();
   const client = useQueryClient();
-  const [body, setBody] = useState(draft.body);
+  // A native TextInput replaces its text whenever `defaultValue` changes, so a refetched draft must not reach it.
+  const [initialBody] = useState(draft.body);
+  const [body, setBody] = useState(initialBody);
   const [phase, setPhase] = useState<"editing" | "confirming" | "submitted">("editing");
 
   // Saving a draft invalidates no queries, so the screens beneath are refreshed on exit.
@@ -61,7 +63,7 @@ function EssayEditor({ draft, onExit }: { draft: EssayDraft; onExit(): void }) {
             spellCheck={false}
             maxLength={MAX_ESSAY_LENGTH}
             readOnly={phase === "submitted"}
-            defaultValue={draft.body}
+            defaultValue={initialBody}
             onChangeText={changeBody}
             style={styles.body}
           />

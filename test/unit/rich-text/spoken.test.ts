@@ -11,6 +11,7 @@ test.each([
   ["2^(n + 1) − 1", "2 to the power of n plus 1, end power, minus 1", math("2", power("n + 1"), "− 1")],
   ["a_n", "a sub n", math("a", sub("n"))],
   ["√(x + 1) + 2", "the square root of x plus 1, end root, plus 2", math(root("x + 1"), "+ 2")],
+  ["7√2", "7 times the square root of 2", math("7", root("2"))],
   ["³√27", "the cube root of 27", math(root("27", "3"))],
   ["−3", "negative 3", math("- 3")],
   ["0.333…", "0.3 repeating", math("0.", bar("3"))],

@@ -243,3 +243,13 @@ describe("when both devices have rows in every table", () => {
     expect(await readRows(tablet, "responses")).toHaveLength(10);
   });
 });
+
+test("erasing truncates the write-ahead log after its transaction commits", async () => {
+  const statements: string[] = [];
+  phone.connection.failWhen = (statement) => {
+    statements.push(statement);
+    return false;
+  };
+  await phone.sync.eraseEverything();
+  expect(statements[statements.indexOf("COMMIT") + 1]).toBe("PRAGMA wal_checkpoint(TRUNCATE)");
+});
