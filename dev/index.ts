@@ -33,5 +33,6 @@ function startApp(): void {
 if (new URLSearchParams(location.search).has("gallery")) {
   registerRootComponent(lazy(() => import("./content-gallery")));
 } else {
-  startApp();
+  // V8 parses the whole bundle a second time if a stack trace is captured while its top-level code is on the stack.
+  queueMicrotask(startApp);
 }

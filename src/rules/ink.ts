@@ -1,5 +1,5 @@
 /** Ink is measured on this page, whatever the size of the screen that shows it. */
-export const PAGE = { width: 1000, height: 2400 } as const;
+export const PAGE = { width: 1000, height: 3600 } as const;
 
 /** In the order of the palette's pens. Saved ink holds the index, so only append. */
 export const PEN_NAMES = ["plain", "blue", "red"] as const;

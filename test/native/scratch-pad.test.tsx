@@ -76,7 +76,7 @@ describe("the page", () => {
     tap(0, 1000);
     resize(250, 700);
     tap(0, 0);
-    expect(drawn()).toEqual(["0,2400,0.5", "0,0,0.5"]);
+    expect(drawn()).toEqual([`0,${PAGE.height},0.5`, "0,0,0.5"]);
     expect(screen.queryByLabelText("Move up the page")).toBeNull();
   });
 
@@ -97,7 +97,7 @@ describe("the page", () => {
 
 describe("the preview", () => {
   test.each([
-    ["all four corners", [dot(0, 0), dot(1000, 0), dot(0, 2400), dot(1000, 2400)], 600, 0],
+    ["all four corners", [dot(0, 0), dot(1000, 0), dot(0, PAGE.height), dot(1000, PAGE.height)], 600, 0],
     ["one mark far down the page", [dot(500, 2000)], 120, 1760],
   ])("shows %s", (_, strokes, height, top) => {
     render(<InkPreview ink={encodeInk(strokes)} />);

@@ -1,6 +1,7 @@
 export * from "./Callout";
 export * from "./Chips";
 export * from "./Dialog";
+export * from "./DoubleTapGuard";
 export * from "./MetricTile";
 export * from "./GradientBanner";
 export * from "./Icon";

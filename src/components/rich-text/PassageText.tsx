@@ -4,9 +4,8 @@ import type { Block, RichText, Span } from "@/catalog/rich-text";
 import { splitSentences } from "@/catalog/sentences";
 import { AppText } from "@/components/AppText";
 import { space, typeScale, usePalette } from "@/theme";
-import { isText } from "./boxes";
 import { runElements } from "./run-elements";
-import { typeset } from "./typeset";
+import { typesetRuns } from "./typeset";
 import { useFontScale } from "./use-font-scale";
 import { VerseLine } from "./VerseLine";
 
@@ -82,7 +81,7 @@ export const PassageText = memo(function PassageText({
               <AppText type="passage">
                 {segments.map((spans, offset) => (
                   <Text key={offset} suppressHighlighting {...getSegmentProps(firstIndex + offset)}>
-                    {runElements(typeset(spans).filter(isText))}
+                    {runElements(typesetRuns(spans))}
                   </Text>
                 ))}
               </AppText>

@@ -7,7 +7,7 @@ import { space, typeScale, usePalette, type TypeRole } from "@/theme";
 import { isText } from "./boxes";
 import { Glyphs, MathRow } from "./MathRow";
 import { runElements } from "./run-elements";
-import { typeset, unbreakablePieces } from "./typeset";
+import { isMath, typeset, typesetRuns, unbreakablePieces } from "./typeset";
 import { useFontScale } from "./use-font-scale";
 
 interface SpanLineProps {
@@ -25,8 +25,6 @@ const WIDEST_PIECE = 260;
 /** In ems: the air that keeps fractions on neighboring lines apart. */
 const LINE_CLEARANCE = 0.08;
 const MARKER_GUTTER = space.xxl;
-
-const isMath = (span: Span) => typeof span !== "string" && span.kind === "math";
 
 const isStacked = (node: MathNode): boolean =>
   node.kind === "brackets" ? node.body.some(isStacked) : !("text" in node);
@@ -100,7 +98,7 @@ export const SpanLine = memo(function SpanLine(props: SpanLineProps) {
       style={struck && styles.struck}
       {...(formulas.length > 0 && spokenAsOne(spans))}
     >
-      {runElements(typeset(spans).filter(isText))}
+      {runElements(typesetRuns(spans))}
     </AppText>
   );
   if (!marker) return line;

@@ -1,9 +1,10 @@
-import type { MathNode, Span } from "@/catalog/rich-text";
+import type { MathNode, MathSpan, Span } from "@/catalog/rich-text";
 import { CLOSING_BRACKET } from "@/catalog/spoken";
 import {
   barBox,
   bracketBox,
   fractionBox,
+  isText,
   rootBox,
   rowOf,
   scriptBox,
@@ -12,7 +13,7 @@ import {
   type BoxRow,
   type BracketShape,
 } from "./boxes";
-import { NO_BREAK_SPACE, WORD_JOINER } from "./runs";
+import { NO_BREAK_SPACE, WORD_JOINER, type Run } from "./runs";
 
 /** The widest formula, in ems, that is kept on one line: what fits a choice on a small phone. */
 const SHORT_FORMULA = 11;
@@ -107,13 +108,28 @@ function typesetFormula(nodes: MathNode[], fontScale: number): Box[] {
 /** Prevents a line break after the hyphen in "x-axis" or "-less", where the hyphen starts a span. */
 const joinLeadingHyphen = (text: string) => text.replace(/^-/, `-${WORD_JOINER}`);
 
+export const isMath = (span: Span) => typeof span !== "string" && span.kind === "math";
+
+function createProseRun(span: Exclude<Span, MathSpan>): Run {
+  return typeof span === "string"
+    ? { text: joinLeadingHyphen(span) }
+    : { text: joinLeadingHyphen(span.text), font: span.kind };
+}
+
 /** Turns a paragraph into boxes. A line may wrap at an ordinary space in a text box, and nowhere else. */
 export function typeset(spans: Span[], fontScale = 1): Box[] {
   return spans.flatMap((span) => {
-    if (typeof span === "string") return textBox(joinLeadingHyphen(span), 1);
-    if (span.kind !== "math") return textBox(joinLeadingHyphen(span.text), 1, span.kind);
-    return typesetFormula(span.nodes, fontScale);
+    if (isMath(span)) return typesetFormula(span.nodes, fontScale);
+    const { text, font } = createProseRun(span);
+    return textBox(text, 1, font);
   });
+}
+
+/** For a paragraph without stacked math. The platform wraps it, so its prose needs no width estimates. */
+export function typesetRuns(spans: Span[]): Run[] {
+  return spans.flatMap((span) =>
+    isMath(span) ? typesetFormula(span.nodes, 1).filter(isText) : createProseRun(span),
+  );
 }
 
 /** Groups boxes into the pieces that wrap as one: a word, or a formula with the punctuation touching it. */

@@ -1,5 +1,5 @@
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { AppText } from "@/components/AppText";
@@ -18,7 +18,15 @@ interface EditorProps {
 
 export const PadPaper = memo(function PadPaper({ editor, page }: EditorProps & { page: PageWindow }) {
   const { paper } = usePalette();
-  const [gesture] = useState(() => padGesture(new ContactTracker(editor, page)));
+  const [tracker] = useState(() => new ContactTracker(editor, page));
+  const [gesture] = useState(() => padGesture(tracker));
+
+  function resizePage({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // The pad has moved under the pointer, so continuing the stroke would draw a line to its new position.
+    tracker.end();
+    page.resize(layout.width, layout.height);
+  }
+
   return (
     <View style={styles.paper}>
       <GestureDetector gesture={gesture}>
@@ -27,7 +35,7 @@ export const PadPaper = memo(function PadPaper({ editor, page }: EditorProps & {
           role="img"
           aria-label="Scratch pad"
           style={[styles.paper, { backgroundColor: paper }]}
-          onLayout={({ nativeEvent: { layout } }) => page.resize(layout.width, layout.height)}
+          onLayout={resizePage}
         >
           <InkedPage editor={editor} page={page} />
         </View>

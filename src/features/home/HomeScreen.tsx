@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import {
   AppText,
@@ -18,11 +19,13 @@ import { SyncPrompt } from "@/components/SyncPrompt";
 import { useAppNavigation } from "@/hooks/navigation";
 import { FREE_A_DAY, FREE_IN_ALL, type Allowance } from "@/rules/allowance";
 import type { Access } from "@/study/access";
-import { TOUCH_TARGET } from "@/theme";
+import { TOUCH_TARGET, useBreakpoints } from "@/theme";
 import { CountdownBanner } from "./CountdownBanner";
 import { NextStepCard } from "./NextStepCard";
 import { useHome } from "./queries";
 import { TaskList } from "./TaskList";
+
+const FIRST_RENDER_TASK_COUNT = 4;
 
 function AccessBadge({ access: { hasPass, allowance } }: { access: Access }) {
   const navigation = useAppNavigation();
@@ -67,6 +70,8 @@ function AllowanceMeters({ allowance: { leftToday, leftInAll } }: { allowance: A
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const query = useHome();
+  // On a phone, the first render stops at the bottom of the window, and a deferred render adds the rest.
+  const isComplete = useDeferredValue(true, useBreakpoints().isTablet);
   if (!query.data) return <QueryFallbackPage query={query} />;
   const { calendar, tasks, access } = query.data;
   return (
@@ -98,30 +103,35 @@ export function HomeScreen() {
                 />
               }
             >
-              <TaskList label="This week’s tasks" tasks={tasks} />
+              <TaskList
+                label="This week’s tasks"
+                tasks={isComplete ? tasks : tasks.slice(0, FIRST_RENDER_TASK_COUNT)}
+              />
             </TitledGroup>
           </>
         }
         side={
-          <>
-            {!access.hasPass && <AllowanceMeters allowance={access.allowance} />}
-            <RowGroup>
-              <ListRow
-                icon="journal"
-                tone="verbal"
-                title="Error journal"
-                detail="Learn from what you missed"
-                onPress={() => navigation.navigate("Tabs", { screen: "Journal" })}
-              />
-              <ListRow
-                icon="document-text"
-                title="Report"
-                detail="One page to send to a parent"
-                onPress={() => navigation.navigate("Report")}
-              />
-              <PassRow pass={access.pass} />
-            </RowGroup>
-          </>
+          isComplete && (
+            <>
+              {!access.hasPass && <AllowanceMeters allowance={access.allowance} />}
+              <RowGroup>
+                <ListRow
+                  icon="journal"
+                  tone="verbal"
+                  title="Error journal"
+                  detail="Learn from what you missed"
+                  onPress={() => navigation.navigate("Tabs", { screen: "Journal" })}
+                />
+                <ListRow
+                  icon="document-text"
+                  title="Report"
+                  detail="One page to send to a parent"
+                  onPress={() => navigation.navigate("Report")}
+                />
+                <PassRow pass={access.pass} />
+              </RowGroup>
+            </>
+          )
         }
       />
     </Page>

@@ -4,6 +4,7 @@ import { SECTION_NAMES, SHORT_SECTION_NAMES } from "@/catalog/topics";
 import {
   AppText,
   Column,
+  DoubleTapGuard,
   Grid,
   IconTile,
   Meter,
@@ -76,7 +77,7 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
       onBack={navigation.goBack}
       actions={<AbandonButton target={target} />}
       footer={
-        <>
+        <DoubleTapGuard>
           {offersBreak && (
             <RaisedButton
               secondary
@@ -86,7 +87,7 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
             />
           )}
           <RaisedButton label="Start now" onPress={() => startNextSection(target)} />
-        </>
+        </DoubleTapGuard>
       }
     >
       <Column gap="sm" style={styles.centered}>

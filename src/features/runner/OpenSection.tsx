@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { AppState } from "react-native";
-import { Page } from "@/components/kit";
+import { DoubleTapGuard, Page } from "@/components/kit";
 import { checksEachQuestion } from "@/rules/exam";
 import type { Shortfall } from "@/study/access";
 import type { RunnerData } from "@/study/attempt-view";
@@ -51,7 +51,13 @@ export function OpenSection({ data }: { data: RunnerData }) {
         width="full"
         body="fixed"
         footer={
-          isPractice ? <PracticeFooter checkedResponse={checkedResponse} onNext={goToNext} /> : <TestFooter />
+          isPractice ? (
+            <PracticeFooter checkedResponse={checkedResponse} onNext={goToNext} />
+          ) : (
+            <DoubleTapGuard>
+              <TestFooter />
+            </DoubleTapGuard>
+          )
         }
       >
         <RunnerBar />

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Icon, RaisedButton, Row, useAnnouncement } from "@/components/kit";
+import { AppText, DoubleTapGuard, Grid, Icon, RaisedButton, Row, useAnnouncement } from "@/components/kit";
 import { getOutcomeStyle } from "@/components/question/outcome-styles";
 import { useCatalog } from "@/hooks/services";
 import { CHOICE_LETTERS } from "@/rules/exam";
@@ -33,16 +33,23 @@ export function PracticeFooter({ checkedResponse, onNext }: { checkedResponse?: 
     session.markQuestion({ type: "leaveBlank" });
     session.checkAnswer();
   }
-  return checkedResponse ? (
-    <Row key="checked">
-      <AnswerResult response={checkedResponse} />
-      <RaisedButton compact grow label={isLast ? "See results" : "Next"} onPress={onNext} />
-    </Row>
-  ) : (
-    <Row key="open">
-      <RaisedButton secondary compact grow label="Leave blank" onPress={leaveBlank} />
-      <RaisedButton compact grow label="Check" disabled={!hasChoice} onPress={session.checkAnswer} />
-    </Row>
+  if (checkedResponse) {
+    return (
+      <DoubleTapGuard>
+        <Row>
+          <AnswerResult response={checkedResponse} />
+          <RaisedButton compact grow label={isLast ? "See results" : "Next"} onPress={onNext} />
+        </Row>
+      </DoubleTapGuard>
+    );
+  }
+  return (
+    <Grid columns={2} gap="sm">
+      <DoubleTapGuard>
+        <RaisedButton secondary compact label="Leave blank" onPress={leaveBlank} />
+      </DoubleTapGuard>
+      <RaisedButton compact label="Check" disabled={!hasChoice} onPress={session.checkAnswer} />
+    </Grid>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import {
   AppText,
   Column,
+  DoubleTapGuard,
   Grid,
   IllustratedMessage,
   Meter,
@@ -90,27 +91,29 @@ function ReviewQueue({ cards, onExit }: { cards: DeckCard[]; onExit(): void }) {
         </>
       }
       footer={
-        isFlipped ? (
-          <>
-            <AppText type="small" soft center>
-              How well did you know it?
-            </AppText>
-            <Grid columns={isTablet ? 4 : 2} gap="sm">
-              {RATING_BUTTONS.map(({ label, rating }) => (
-                <RaisedButton
-                  key={label}
-                  compact
-                  tone="verbal"
-                  secondary={rating !== CARD_RATINGS.good}
-                  label={label}
-                  onPress={() => rateCard(rating)}
-                />
-              ))}
-            </Grid>
-          </>
-        ) : (
-          <RaisedButton tone="verbal" label="Flip card" onPress={() => setIsFlipped(true)} />
-        )
+        <DoubleTapGuard key={String(isFlipped)}>
+          {isFlipped ? (
+            <>
+              <AppText type="small" soft center>
+                How well did you know it?
+              </AppText>
+              <Grid columns={isTablet ? 4 : 2} gap="sm">
+                {RATING_BUTTONS.map(({ label, rating }) => (
+                  <RaisedButton
+                    key={label}
+                    compact
+                    tone="verbal"
+                    secondary={rating !== CARD_RATINGS.good}
+                    label={label}
+                    onPress={() => rateCard(rating)}
+                  />
+                ))}
+              </Grid>
+            </>
+          ) : (
+            <RaisedButton tone="verbal" label="Flip card" onPress={() => setIsFlipped(true)} />
+          )}
+        </DoubleTapGuard>
       }
     >
       <TwoSidedCard card={card} isFlipped={isFlipped} onFlip={() => setIsFlipped(!isFlipped)} />

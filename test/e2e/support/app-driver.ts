@@ -183,6 +183,8 @@ export class AppDriver {
     const question = await this.chooseAnswer(outcome);
     await this.tapButton(outcome === "blank" ? "Leave blank" : "Check");
     await expect(this.getGroup("Step by step")).toBeVisible();
+    // Skips the footer's double-tap guard.
+    await this.page.clock.fastForward(300);
     return question;
   }
 

@@ -1,4 +1,5 @@
 import { expect, type Locator } from "@playwright/test";
+import type { AppDriver } from "./app-driver";
 
 export const getBounds = (locator: Locator): Promise<DOMRect> =>
   locator.evaluate((element) => element.getBoundingClientRect().toJSON());
@@ -60,3 +61,6 @@ export function findClippedText(root: Locator): Promise<string[]> {
     return clipped;
   });
 }
+
+export const readScrollOffset = ({ page }: AppDriver, regionName: string) =>
+  page.getByRole("region", { name: regionName }).evaluate((region) => region.firstElementChild?.scrollTop);
