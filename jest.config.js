@@ -9,7 +9,7 @@ const native = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native/support/native-modules.ts"],
   // These packages ship untranspiled modules or font files.
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@notifee|katex|standard-navigation))",
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@notifee|katex|standard-navigation))",
   ],
 });
 

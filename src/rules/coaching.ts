@@ -2,7 +2,7 @@ import { CHOICE_LETTERS } from "./exam";
 import type { Marks } from "./marks";
 
 export const RULED_OUT_TO_GUESS = 2;
-export const SKIP_HINT_AFTER_MS = 90_000;
+const SKIP_HINT_AFTER_MS = 90_000;
 
 /** A guess's average worth in points, with this many wrong choices ruled out. */
 export function guessWorth(ruledOut: number): number {

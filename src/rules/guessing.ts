@@ -4,7 +4,7 @@ import { questionCount, scoreInQuarters, type Tally } from "./scoring";
 
 /** Eliminating three or four choices is reported as one row. */
 export const MAX_REPORTED_ELIMINATED = 3;
-export const MIN_ADVICE_SAMPLE_SIZE = 10;
+const MIN_ADVICE_SAMPLE_SIZE = 10;
 
 /** Above this share of eliminations that include the key, the student eliminates too readily. */
 const MAX_KEY_ELIMINATED_SHARE = 0.2;

@@ -4,7 +4,7 @@ export const PAGE = { width: 1000, height: 3600 } as const;
 /** In the order of the palette's pens. Saved ink holds the index, so only append. */
 export const PEN_NAMES = ["plain", "blue", "red"] as const;
 export const PEN_WIDTH = 7;
-export const DEFAULT_PRESSURE = 0.5;
+const DEFAULT_PRESSURE = 0.5;
 
 export const STEPS_PER_UNIT = 2;
 export const PRESSURE_STEPS = 30;

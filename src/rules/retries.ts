@@ -1,7 +1,7 @@
 /** Days from a miss to its first retry, and from each passed retry to the next. */
 export const RETRY_INTERVAL_DAYS = [1, 3, 7] as const;
 
-export const MAX_RETRIES_PER_DAY = 10;
+const MAX_RETRIES_PER_DAY = 10;
 
 /** The `formId` of attempts that run the day's due retries. */
 export const RETRIES_FORM_ID = "retries";

@@ -4,7 +4,7 @@ import { chunked } from "@/rules/collections";
 import type { Sql } from "./database";
 
 /** Far under SQLite's limit on bound values, and many times faster than a statement a row. */
-export const BATCH_SIZE = 500;
+const BATCH_SIZE = 500;
 
 /** Matches any number of keys with one bound value. */
 export const isAmong = (column: SQLiteColumn, keys: readonly string[]): SQL =>

@@ -17,7 +17,7 @@ import { writeWithoutNotifying } from "./transactions";
 export const COMPACTION_THRESHOLD = 24;
 
 /** The number of cycles to wait for a missing file that may still appear in the listing. */
-export const MAX_MISSING_CYCLES = 4;
+const MAX_MISSING_CYCLES = 4;
 
 /** Joins the local file records with the cloud listing. */
 async function listFileStates(database: Database, store: BatchStore) {

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { space, usePalette } from "@/theme";
 import { Page } from "./Page";
@@ -33,16 +32,6 @@ export function QueryFallbackPage({ query, onBack }: { query: PendingQuery; onBa
       <QueryFallback query={query} />
     </Page>
   );
-}
-
-export function QueryContent<Data>({
-  query,
-  children,
-}: {
-  query: UseQueryResult<Data>;
-  children(data: Data): ReactNode;
-}) {
-  return query.data === undefined ? <QueryFallback query={query} /> : children(query.data);
 }
 
 const styles = StyleSheet.create({ spinner: { padding: space.hero } });

@@ -20,7 +20,7 @@ function TipCallout({ spans, type }: { spans: Span[]; type: TypeRole }) {
   );
 }
 
-export function RichBlock({ block, type }: { block: Block; type: TypeRole }) {
+function RichBlock({ block, type }: { block: Block; type: TypeRole }) {
   switch (block.kind) {
     case "paragraph":
       return <SpanLine spans={block.spans} type={type} />;

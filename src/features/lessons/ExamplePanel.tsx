@@ -23,7 +23,14 @@ export function ExamplePanel({
         Example {number}
       </AppText>
       <RichBlocks blocks={problem} />
-      {visibleStepCount > 0 && <Steps steps={steps.slice(0, visibleStepCount)} />}
+      {visibleStepCount > 0 && (
+        <>
+          <AppText type="overline" soft>
+            Step by step
+          </AppText>
+          <Steps steps={steps.slice(0, visibleStepCount)} />
+        </>
+      )}
       {visibleStepCount < steps.length ? (
         <RaisedButton
           secondary

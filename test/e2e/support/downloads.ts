@@ -8,8 +8,11 @@ export async function downloadFile(app: AppDriver, buttonName: string): Promise<
   return readFile(await (await download).path());
 }
 
-export async function downloadPdf(app: AppDriver, buttonName: string) {
-  const pdf = await getDocumentProxy(new Uint8Array(await downloadFile(app, buttonName)));
+export async function parsePdf(bytes: Buffer) {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const { totalPages, text } = await extractText(pdf, { mergePages: true });
   return { pageCount: totalPages, text: text.replace(/\s+/g, " ") };
 }
+
+export const downloadPdf = async (app: AppDriver, buttonName: string) =>
+  parsePdf(await downloadFile(app, buttonName));
