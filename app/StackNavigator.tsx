@@ -21,6 +21,7 @@ const RESTORED_ROUTES: (keyof StackParams)[] = [
   "Runner",
   "Results",
   "Review",
+  "Lesson",
   "EssayEditor",
   "WordReview",
 ];

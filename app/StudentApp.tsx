@@ -1,4 +1,5 @@
-import { useSuspenseQuery } from "@tanstack/react-query";
+import { useQueryClient, useSuspenseQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { FirstRun } from "@/features/onboarding/FirstRun";
 import { useServices } from "@/hooks/services";
 import { createStudentQuery, SettingsContext, StudentProfileContext } from "@/hooks/use-study";
@@ -11,6 +12,11 @@ import { StackNavigator } from "./StackNavigator";
 export function StudentApp() {
   // startApp has cached this query, so it never suspends.
   const { profile, settings } = useSuspenseQuery(createStudentQuery(useServices().study)).data;
+  const client = useQueryClient();
+  // After a deletion, a cached result would show the deleted work until its refetch finished.
+  useEffect(() => {
+    if (!profile) client.removeQueries({ type: "inactive" });
+  }, [client, profile]);
   return (
     <SettingsContext value={settings}>
       <TextScaleContext value={settings.textScale}>

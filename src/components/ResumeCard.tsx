@@ -1,4 +1,4 @@
-import { useAppNavigation } from "@/hooks/navigation";
+import { openRunner, useAppNavigation } from "@/hooks/navigation";
 import { useCatalog } from "@/hooks/services";
 import { isTimed } from "@/rules/exam";
 import type { Attempt } from "@/storage/schema";
@@ -25,7 +25,7 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
       icon={isTimed(attempt.kind) ? "timer" : "play"}
       tone="notice"
       action="Resume"
-      onPress={() => navigation.navigate("Runner", { attemptId: attempt.id })}
+      onPress={() => openRunner(navigation, attempt.id)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useAppNavigation } from "@/hooks/navigation";
+import { openRunner, useAppNavigation } from "@/hooks/navigation";
 import { useAccess, useStudyMutation } from "@/hooks/use-study";
 import type { StartOutcome } from "@/study/start";
 import type { Study } from "@/study/study";
@@ -14,7 +14,7 @@ export function useStartWithinAllowance<Args extends unknown[]>(
   const [wasRefused, setWasRefused] = useState(false);
   const start = useStudyMutation(startAttempt, (outcome) => {
     setWasRefused(outcome.kind !== "open");
-    if (outcome.kind === "open") navigation.navigate("Runner", { attemptId: outcome.attemptId });
+    if (outcome.kind === "open") openRunner(navigation, outcome.attemptId);
   });
   const isAtLimit = wasRefused && access && !access.hasPass && access.allowance.leftToday === 0;
   return {

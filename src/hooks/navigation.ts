@@ -30,3 +30,11 @@ export type StackParams = {
 export type RouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<StackParams>>();
+
+/**
+ * Opens an attempt in the stack's existing runner, if there is one. A second runner would hold its own copy of the
+ * drafts, and the two would overwrite each other.
+ */
+export function openRunner(navigation: ReturnType<typeof useAppNavigation>, attemptId: string): void {
+  navigation.navigate("Runner", { attemptId }, { pop: true });
+}

@@ -1,7 +1,7 @@
 import type { Activity } from "@/catalog/syllabus";
 import { startRetries } from "@/study/journal";
 import { startRedo, startTopicReview, type RedoOutcome } from "@/study/redo";
-import { useAppNavigation } from "./navigation";
+import { openRunner, useAppNavigation } from "./navigation";
 import { useStudentProfile, useStudyMutation } from "./use-study";
 
 /** Starts or opens study activities from any screen. */
@@ -10,7 +10,7 @@ export function useLauncher() {
   const { level } = useStudentProfile();
 
   function openRedo(outcome: RedoOutcome) {
-    if (outcome.kind === "open") navigation.navigate("Runner", { attemptId: outcome.attemptId });
+    if (outcome.kind === "open") openRunner(navigation, outcome.attemptId);
     else navigation.navigate("SeenQuestions");
   }
   const redoQuestions = useStudyMutation(startRedo, openRedo);

@@ -1,13 +1,13 @@
 import { isFirstOfPassage, type Catalog } from "@/catalog/catalog";
-import { activityOf, drillsOfSkill, type Activity } from "@/catalog/syllabus";
+import { activityOf, type Activity } from "@/catalog/syllabus";
 import { SKILLS, STRATEGY_LESSON_IDS, type SkillId } from "@/catalog/topics";
 import { formatCount } from "@/lib/format-text";
 import { applyExtraTime } from "@/rules/deadlines";
 import { SECONDS_PER_QUESTION, type ExamLevel } from "@/rules/exam";
 import { getRecommendations, type Recommendation, type TimedAnswer } from "@/rules/pacing";
 import { outcomeOf } from "@/rules/scoring";
-import { lastFinishedByForm } from "@/storage/attempts";
 import { readResults, type AttemptResults } from "./attempt-view";
+import { readNextDrillId } from "./next-drill";
 import { view, type UseCaseContext } from "./study";
 
 export interface PacedAnswer extends TimedAnswer<SkillId> {
@@ -65,29 +65,23 @@ function describeRecommendation(recommendation: Recommendation<SkillId>): Omit<N
   }
 }
 
-function getActivityId(
-  catalog: Catalog,
-  level: ExamLevel,
-  recommendation: Recommendation<SkillId>,
-  finishedFormIds: Set<string>,
-): string {
-  if (recommendation.kind === "moveOn") return STRATEGY_LESSON_IDS.pacing;
-  if (recommendation.kind === "slowDown") return STRATEGY_LESSON_IDS.rulingOut;
-  const drillIds = drillsOfSkill(catalog, level, recommendation.skillId).map((drill) => drill.id);
-  return drillIds.find((id) => !finishedFormIds.has(id)) ?? drillIds[0] ?? "";
-}
+const RECOMMENDED_LESSON_IDS = {
+  moveOn: STRATEGY_LESSON_IDS.pacing,
+  slowDown: STRATEGY_LESSON_IDS.rulingOut,
+};
 
 export async function readNextSteps(context: UseCaseContext, attemptId: string): Promise<NextStep[]> {
-  const { sql, catalog } = context;
   const results = await readResults(context, attemptId);
-  const finishedFormIds = new Set((await lastFinishedByForm(sql)).keys());
-  return getRecommendations(getPacedAnswers(catalog, results)).flatMap((recommendation) => {
-    const activity = activityOf(
-      catalog,
-      getActivityId(catalog, results.attempt.level, recommendation, finishedFormIds),
-    );
-    return activity ? { ...describeRecommendation(recommendation), activity } : [];
-  });
+  const steps: NextStep[] = [];
+  for (const recommendation of getRecommendations(getPacedAnswers(context.catalog, results))) {
+    const activityId =
+      recommendation.kind === "practiceSkill"
+        ? await readNextDrillId(context, results.attempt.level, recommendation.skillId)
+        : RECOMMENDED_LESSON_IDS[recommendation.kind];
+    const activity = activityId && activityOf(context.catalog, activityId);
+    if (activity) steps.push({ ...describeRecommendation(recommendation), activity });
+  }
+  return steps;
 }
 
 export const loadNextSteps = view(readNextSteps);

@@ -2,6 +2,7 @@ import { getTotalMinutes, questionIdsOf } from "@/catalog/catalog";
 import type { TestForm } from "@/catalog/types";
 import { applyExtraTime } from "@/rules/deadlines";
 import { isTimed, type ExamLevel } from "@/rules/exam";
+import { lastFinishedByForm } from "@/storage/attempts";
 import type { Attempt } from "@/storage/schema";
 import { unseenAmong } from "@/storage/sightings";
 import { readAccess, type Shortfall } from "./access";
@@ -59,9 +60,9 @@ async function obstacleTo(
   return needed > allowance.leftToday ? { kind: "limit", shortfall: { needed, allowance } } : null;
 }
 
-async function readProspect(context: UseCaseContext, formId: string) {
+async function readStartConditions(context: UseCaseContext, formId: string) {
   const form = context.catalog.form(formId);
-  if (!form) throw new Error(`This version of the app has no test or drill named ${formId}.`);
+  if (!form) throw new Error(`formId "${formId}" is not in the catalog.`);
   const open = (await ownOpenAttempts(context)).find((attempt) => attempt.formId === formId);
   const unseen = await unseenAmong(context.sql, questionIdsOf(form));
   return {
@@ -73,10 +74,13 @@ async function readProspect(context: UseCaseContext, formId: string) {
 }
 
 /** What starting a form would do, so that the student can be told beforehand. */
-export const loadProspect = view(readProspect);
+export const loadBriefing = view(async (context, formId: string) => ({
+  ...(await readStartConditions(context, formId)),
+  lastAttemptId: (await lastFinishedByForm(context.sql)).get(formId),
+}));
 
 export const startForm = command(async (context, formId: string): Promise<StartOutcome> => {
-  const { form, openAttemptId, obstacle } = await readProspect(context, formId);
+  const { form, openAttemptId, obstacle } = await readStartConditions(context, formId);
   if (openAttemptId) return { kind: "open", attemptId: openAttemptId };
   if (obstacle) return obstacle;
   const extraTime = isTimed(form.kind) && (await readSettings(context)).extraTime;

@@ -38,7 +38,7 @@ export const loadDeck = view(async (context, level: ExamLevel): Promise<DeckCard
   return interleaveRoots(words, roots).map((card, index) => {
     const standing = standings.get(card.questionId ?? "");
     const schedule = getCardSchedule(reviewsByCard.get(card.id) ?? []);
-    const wasMissed = Boolean(standing?.missId);
+    const wasMissed = !!standing?.missId && standing.timesReached > 0;
     const isFree = index < FREE_CARD_COUNT || wasMissed || schedule !== null;
     return {
       ...card,

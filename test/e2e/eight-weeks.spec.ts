@@ -51,7 +51,7 @@ async function expectProgressToMatch({ app, log, tasksByWeek }: PlanStudent) {
   const { questionCount, accuracyPercent, activeDayCount } = log.getProgressCounts();
   const metrics = {
     Questions: questionCount,
-    Accuracy: `${accuracyPercent}%`,
+    "Right first try": `${accuracyPercent}%`,
     "Misses fixed": log.getJournalCounts().fixedCount,
   };
   for (const [label, value] of Object.entries(metrics))

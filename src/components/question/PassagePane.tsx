@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useCatalog } from "@/hooks/services";
-import { space, useBreakpoints, usePalette } from "@/theme";
+import { space, usePalette } from "@/theme";
 import { AppText, Icon } from "../kit";
 import { PassageText } from "../rich-text/PassageText";
 import { useHighlights } from "./use-highlights";
@@ -10,16 +10,17 @@ import { useHighlights } from "./use-highlights";
 export const PassagePane = memo(function PassagePane({
   attemptId,
   passageId,
+  isSideBySide,
 }: {
   attemptId: string;
   passageId: string;
+  isSideBySide: boolean;
 }) {
   const passage = useCatalog().passage(passageId);
   const { highlightedIndexes, toggleHighlight } = useHighlights(attemptId, passageId);
   const { panel, line, tones } = usePalette();
-  const { isTablet } = useBreakpoints();
   const [expanded, setExpanded] = useState(false);
-  const size = isTablet ? styles.beside : expanded ? styles.expanded : styles.above;
+  const size = isSideBySide ? styles.beside : expanded ? styles.expanded : styles.above;
   return (
     <View role="region" aria-label="Passage" style={[size, { backgroundColor: panel, borderColor: line }]}>
       <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.text}>
@@ -34,7 +35,7 @@ export const PassagePane = memo(function PassagePane({
           Tap a sentence to highlight it.
         </AppText>
       </ScrollView>
-      {!isTablet && (
+      {!isSideBySide && (
         <Pressable
           role="button"
           aria-expanded={expanded}

@@ -30,7 +30,12 @@ export function PastAnswer({ response, heading, reservedWidth, children }: PastA
       />
     );
   return (
-    <QuestionPanes attemptId={response.attemptId} passageId={question.passageId} scrollRef={scrollRef}>
+    <QuestionPanes
+      reservedWidth={reservedWidth}
+      attemptId={response.attemptId}
+      passageId={question.passageId}
+      scrollRef={scrollRef}
+    >
       <WorkedAnswer question={question} response={response} heading={heading} hasTwoColumns={hasTwoColumns} />
       {children}
       <RaisedButton

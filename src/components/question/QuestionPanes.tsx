@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { space, useBreakpoints, usePalette } from "@/theme";
+import { MIN_TABLET_WIDTH, space, useBreakpoints, usePalette } from "@/theme";
 import { PassagePane } from "./PassagePane";
 
 interface QuestionPanesProps {
@@ -11,16 +11,33 @@ interface QuestionPanesProps {
   hint?: ReactNode;
   /** Comes after the question, outside its scroll area. */
   dock?: ReactNode;
+  /** Window width used by sibling panes. */
+  reservedWidth?: number;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** The same tree at every width, so that rotating the device remounts neither the passage nor the pad. */
-export function QuestionPanes({ attemptId, passageId, children, hint, dock, scrollRef }: QuestionPanesProps) {
-  const { isTablet } = useBreakpoints();
+export function QuestionPanes({
+  attemptId,
+  passageId,
+  children,
+  hint,
+  dock,
+  reservedWidth = 0,
+  scrollRef,
+}: QuestionPanesProps) {
+  const isSideBySide = useBreakpoints().width - reservedWidth >= MIN_TABLET_WIDTH;
   const { line } = usePalette();
   return (
-    <View style={[styles.panes, isTablet && styles.sideBySide, { borderColor: line }]}>
-      {!!passageId && <PassagePane key={passageId} attemptId={attemptId} passageId={passageId} />}
+    <View style={[styles.panes, isSideBySide && styles.sideBySide, { borderColor: line }]}>
+      {!!passageId && (
+        <PassagePane
+          key={passageId}
+          attemptId={attemptId}
+          passageId={passageId}
+          isSideBySide={isSideBySide}
+        />
+      )}
       <View role="region" aria-label="Question" style={styles.question}>
         <ScrollView
           ref={scrollRef}

@@ -1,12 +1,11 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { AccessibilityInfo, Pressable } from "react-native";
 import { playTimeWarningHaptic } from "@/device/haptics";
 import { useClockValue } from "@/hooks/use-clock";
-import { useSettings, useStudyMutation } from "@/hooks/use-study";
+import { useSettings } from "@/hooks/use-study";
 import { formatCount } from "@/lib/format-text";
 import { MINUTE_MS } from "@/rules/calendar";
 import { secondsLeft } from "@/rules/deadlines";
-import { updateSettings } from "@/study/settings";
 import type { ToneName } from "@/theme";
 import { IconButton } from "../kit";
 import { CountdownRing } from "./CountdownRing";
@@ -33,8 +32,7 @@ export function DeadlineTimer({
   tone,
   onExpire,
 }: CountdownProps & { onExpire(): void }) {
-  const { hideTimer } = useSettings();
-  const changeSettings = useStudyMutation(updateSettings);
+  const [isHidden, setIsHidden] = useState(useSettings().hideTimer);
   const thresholdMinutes = useClockValue(
     (now) =>
       [0, ...WARNING_MINUTES].find((minutes) => secondsLeft(deadline, durationMs, now) <= minutes * 60) ??
@@ -62,15 +60,12 @@ export function DeadlineTimer({
     />
   );
   if (thresholdMinutes !== null) return countdown;
-  if (hideTimer)
-    return (
-      <IconButton icon="eye-off" label="Show timer" onPress={() => changeSettings({ hideTimer: false })} />
-    );
+  if (isHidden) return <IconButton icon="eye-off" label="Show timer" onPress={() => setIsHidden(false)} />;
   return (
     <Pressable
       role="button"
       accessibilityHint="Hides the timer until five minutes remain"
-      onPress={() => changeSettings({ hideTimer: true })}
+      onPress={() => setIsHidden(true)}
     >
       {countdown}
     </Pressable>

@@ -1,11 +1,11 @@
-import { Callout, Page, RaisedButton, QueryFallbackPage } from "@/components/kit";
+import { Callout, ListRow, Page, RaisedButton, RowGroup, QueryFallbackPage } from "@/components/kit";
 import { LimitOffer } from "@/components/LimitOffer";
 import { ResumeCard } from "@/components/ResumeCard";
 import type { RouteProps } from "@/hooks/navigation";
 import { useServices } from "@/hooks/services";
 import { useStudyMutation, useStudyQuery } from "@/hooks/use-study";
 import { isTimed } from "@/rules/exam";
-import { loadProspect, startForm, type Obstacle } from "@/study/start";
+import { loadBriefing, startForm, type Obstacle } from "@/study/start";
 import { DiagnosticIntro } from "./DiagnosticIntro";
 import { DrillIntro } from "./DrillIntro";
 import { TestRules } from "./TestRules";
@@ -35,14 +35,15 @@ function ObstacleNote({ obstacle }: { obstacle: Obstacle }) {
 
 export function BriefingScreen({ navigation, route }: RouteProps<"Briefing">) {
   const { reminders } = useServices();
-  const query = useStudyQuery("prospect", loadProspect, [route.params.formId]);
+  const query = useStudyQuery("briefing", loadBriefing, [route.params.formId]);
+  // popTo returns to an open runner, as openRunner does, and otherwise replaces this screen.
   const start = useStudyMutation(startForm, (outcome) =>
     outcome.kind === "open"
-      ? navigation.replace("Runner", { attemptId: outcome.attemptId })
+      ? navigation.popTo("Runner", { attemptId: outcome.attemptId })
       : void query.refetch(),
   );
   if (!query.data) return <QueryFallbackPage query={query} onBack={navigation.goBack} />;
-  const { form, obstacle, openAttemptId, newQuestions } = query.data;
+  const { form, obstacle, openAttemptId, lastAttemptId, newQuestions } = query.data;
 
   async function startAttempt() {
     // Asked before the clock starts, so that the system's prompt costs no test time.
@@ -86,6 +87,15 @@ export function BriefingScreen({ navigation, route }: RouteProps<"Briefing">) {
       }
     >
       {obstacle && <ObstacleNote obstacle={obstacle} />}
+      {!!lastAttemptId && (
+        <RowGroup>
+          <ListRow
+            icon="ribbon"
+            title="Your last result"
+            onPress={() => navigation.navigate("Results", { attemptId: lastAttemptId })}
+          />
+        </RowGroup>
+      )}
       {form.kind === "drill" ? (
         <DrillIntro form={form} newQuestions={newQuestions} />
       ) : (

@@ -65,7 +65,8 @@ export function JournalScreen() {
   const [status, setStatus] = useState<JournalStatus>("open");
   const [topicId, setTopicId] = useState<TopicId | null>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedIdByLevel, setSelectedIdByLevel] = useState<Record<string, string>>({});
+  const selectedId = selectedIdByLevel[level];
   const query = useStudyQuery("journal", loadJournal, [{ level, topicId, status }, limit], {
     keepPrevious: true,
   });
@@ -131,7 +132,7 @@ export function JournalScreen() {
                 isSelected={isWide && entry.questionId === selectedId}
                 onPress={() =>
                   isWide
-                    ? setSelectedId(entry.questionId)
+                    ? setSelectedIdByLevel({ [level]: entry.questionId })
                     : navigation.navigate("Mistake", { questionId: entry.questionId })
                 }
               />

@@ -1,4 +1,3 @@
-import { drillsOfSkill } from "@/catalog/syllabus";
 import { LEVEL_FACTS } from "@/catalog/topics";
 import type { LessonFacts } from "@/catalog/types";
 import { AppText, Callout, Page, Panel, QueryFallbackPage, RaisedButton, Row, Tag } from "@/components/kit";
@@ -6,10 +5,17 @@ import { RichBlocks } from "@/components/rich-text/RichBlocks";
 import { getLessonTone } from "@/components/SkillLessons";
 import { useAppNavigation, type RouteProps } from "@/hooks/navigation";
 import { useCatalog } from "@/hooks/services";
-import { useAccess, useDoneLessons, useStudentProfile, useStudyMutation } from "@/hooks/use-study";
+import {
+  useAccess,
+  useDoneLessons,
+  useStudentProfile,
+  useStudyMutation,
+  useStudyQuery,
+} from "@/hooks/use-study";
 import { joinWithDots } from "@/lib/format-text";
 import { formatApproximateDuration } from "@/lib/format-time";
 import { finishLesson } from "@/study/lessons";
+import { loadNextDrillId } from "@/study/next-drill";
 import { usePalette } from "@/theme";
 import { ExamplePanel } from "./ExamplePanel";
 import { getGroupName } from "./lesson-groups";
@@ -19,7 +25,7 @@ function LessonActions({ lesson }: { lesson: LessonFacts }) {
   const { level } = useStudentProfile();
   const isDone = useDoneLessons().data?.has(lesson.id);
   const markDone = useStudyMutation(finishLesson);
-  const [drill] = drillsOfSkill(useCatalog(), level, lesson.skillId);
+  const { data: drillId } = useStudyQuery("nextDrillId", loadNextDrillId, [level, lesson.skillId]);
   return (
     <Row>
       {isDone ? (
@@ -34,13 +40,13 @@ function LessonActions({ lesson }: { lesson: LessonFacts }) {
       ) : (
         <RaisedButton compact grow label="Mark done" onPress={() => markDone(level, lesson.id)} />
       )}
-      {drill && (
+      {!!drillId && (
         <RaisedButton
           compact
           grow
           secondary={!isDone}
           label="Practice this"
-          onPress={() => navigation.navigate("Briefing", { formId: drill.id })}
+          onPress={() => navigation.navigate("Briefing", { formId: drillId })}
         />
       )}
     </Row>

@@ -1,6 +1,6 @@
 import { Grid, ListRow, Page, QueryFallbackPage, RowGroup, TitledGroup, TwoColumns } from "@/components/kit";
 import { describePosition, ResumeCard } from "@/components/ResumeCard";
-import { useAppNavigation } from "@/hooks/navigation";
+import { openRunner, useAppNavigation } from "@/hooks/navigation";
 import { useCatalog } from "@/hooks/services";
 import { useStudentProfile, useStudyQuery } from "@/hooks/use-study";
 import { getAttemptTitle } from "@/study/attempt-view";
@@ -25,7 +25,7 @@ function UnfinishedAttempts({ local: [latest, ...older], remote }: PracticeData[
               tone="notice"
               title={getAttemptTitle(catalog, attempt)}
               detail={describePosition(attempt)}
-              onPress={() => navigation.navigate("Runner", { attemptId: attempt.id })}
+              onPress={() => openRunner(navigation, attempt.id)}
             />
           ))}
           {remote.map((attempt) => (
@@ -102,6 +102,15 @@ export function PracticeScreen() {
           detail="Always free"
           onPress={() => navigation.navigate("SeenQuestions")}
         />
+        {catalog.forms(level, "diagnostic").map((form) => (
+          <ListRow
+            key={form.id}
+            icon="compass"
+            title="Diagnostic"
+            detail="Free to take again. It updates your plan."
+            onPress={() => navigation.navigate("Briefing", { formId: form.id })}
+          />
+        ))}
       </RowGroup>
     </Page>
   );

@@ -88,7 +88,7 @@ export function ProgressScreen() {
       <GradientBanner>
         <Grid columns={3} gap="sm">
           <BannerMetric label="Questions" value={formatInteger(totals.answered)} />
-          <BannerMetric label="Accuracy" value={formatAccuracy(getTopicAccuracy(topics, TOPIC_IDS))} />
+          <BannerMetric label="Right first try" value={formatAccuracy(getTopicAccuracy(topics, TOPIC_IDS))} />
           <BannerMetric label="Misses fixed" value={formatInteger(totals.fixed)} />
         </Grid>
       </GradientBanner>

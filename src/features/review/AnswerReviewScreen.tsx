@@ -17,8 +17,10 @@ import { useResults } from "@/hooks/use-study";
 import { joinWithDots } from "@/lib/format-text";
 import type { Attempt, Response } from "@/storage/schema";
 import { getAttemptTitle } from "@/study/attempt-view";
-import { space } from "@/theme";
+import { space, useBreakpoints } from "@/theme";
 import { QuestionNumberStrip } from "./QuestionNumberStrip";
+
+const MIN_HEIGHT_FOR_NUMBER_STRIP = 480;
 
 const FILTERS = {
   All: () => true,
@@ -38,6 +40,7 @@ function formatHeading({ sections }: Attempt, { sectionIndex, position }: Respon
 
 export function AnswerReviewScreen({ navigation, route }: RouteProps<"Review">) {
   const catalog = useCatalog();
+  const { height } = useBreakpoints();
   const query = useResults(route.params.attemptId);
   const [filter, setFilter] = useState<FilterName>("All");
   const [selectedId, setSelectedId] = useState(route.params.responseId);
@@ -85,7 +88,9 @@ export function AnswerReviewScreen({ navigation, route }: RouteProps<"Review">) 
       </Column>
       {current ? (
         <>
-          <QuestionNumberStrip responses={filtered} currentIndex={index} onSelect={setSelectedId} />
+          {height >= MIN_HEIGHT_FOR_NUMBER_STRIP && (
+            <QuestionNumberStrip responses={filtered} currentIndex={index} onSelect={setSelectedId} />
+          )}
           <PastAnswer response={current} heading={formatHeading(attempt, current)} />
         </>
       ) : (

@@ -20,7 +20,7 @@ function getExitDialogText(kind: AttemptKind) {
   const stop = kind === "diagnostic" ? null : "Finish now";
   return {
     title: "Take a break?",
-    text: "Your work is saved. You can pick up right here later.",
+    text: `Your work is saved. You can pick up right here later${stop ? ", or finish now without the rest" : ""}.`,
     leave: "Save for later",
     stop,
   };

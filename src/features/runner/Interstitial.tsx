@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SECTION_NAMES, SHORT_SECTION_NAMES } from "@/catalog/topics";
 import {
@@ -26,7 +27,7 @@ import { sectionTargetOf } from "@/study/own-attempts";
 import { startSection, takeBreak } from "@/study/sections";
 import { usePalette } from "@/theme";
 import { CountdownRing } from "@/components/timer/CountdownRing";
-import { AbandonButton } from "./AbandonButton";
+import { AbandonDialog } from "./AbandonDialog";
 import { useAutoStart } from "./use-auto-start";
 
 function SectionTracker({ attempt: { sections, currentSection } }: { attempt: Attempt }) {
@@ -60,10 +61,13 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
   const catalog = useCatalog();
   const { tones } = usePalette();
   const [shortfall, setShortfall] = useState<Shortfall | null>(null);
+  const [isAbandoning, setIsAbandoning] = useState(false);
+  // The pass may be bought while this screen is covered.
+  useFocusEffect(useCallback(() => () => setShortfall(null), []));
   const startNextSection = useStudyMutation(startSection, setShortfall);
   const startBreak = useStudyMutation(takeBreak);
   const target = sectionTargetOf(attempt);
-  const countdown = useAutoStart(attempt, () => startNextSection(target));
+  const countdown = useAutoStart(attempt, isAbandoning, () => startNextSection(target));
   const closed = attempt.sections[attempt.currentSection - 1]?.section;
   const next = attempt.sections[attempt.currentSection];
   if (!closed || !next?.section) return null;
@@ -75,7 +79,9 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
       body="centered"
       title={getAttemptTitle(catalog, attempt)}
       onBack={navigation.goBack}
-      actions={<AbandonButton target={target} />}
+      actions={
+        <RaisedButton secondary compact tone="wrong" label="Abandon" onPress={() => setIsAbandoning(true)} />
+      }
       footer={
         <DoubleTapGuard>
           {offersBreak && (
@@ -129,6 +135,7 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
           )}
         </Panel>
       )}
+      {isAbandoning && <AbandonDialog target={target} onClose={() => setIsAbandoning(false)} />}
     </Page>
   );
 }

@@ -24,7 +24,7 @@ function PadSizeButtons({ section, size }: { section: SectionKind; size: PadSize
       <PadButton label="Close scratch pad" onPress={() => resizePad(section, "closed")}>
         <Icon name={isTablet ? "chevron-forward" : "chevron-down"} size={22} />
       </PadButton>
-      {!isTablet && width >= MIN_WIDTH_FOR_HEIGHT_BUTTON && (
+      {!isTablet && section !== "reading" && width >= MIN_WIDTH_FOR_HEIGHT_BUTTON && (
         <PadButton
           label={isTall ? "Make the pad shorter" : "Make the pad taller"}
           onPress={() => resizePad(section, isTall ? "short" : "tall")}

@@ -1,7 +1,7 @@
-import type { Flashcard } from "@/catalog/types";
+import type { DeckCard } from "@/study/words";
 
-/** Cards whose term contains `searchText`, then those whose definition does. Case and outer spaces are ignored. */
-export function searchCards<Card extends Pick<Flashcard, "term" | "definition">>(
+/** Cards whose term contains `searchText`, then unlocked cards whose definition does. Case and outer spaces are ignored. */
+export function searchCards<Card extends Pick<DeckCard, "term" | "definition" | "isLocked">>(
   cards: Card[],
   searchText: string,
 ): Card[] {
@@ -9,6 +9,6 @@ export function searchCards<Card extends Pick<Flashcard, "term" | "definition">>
   const containsText = (text: string) => text.toLowerCase().includes(normalizedText);
   return [
     ...cards.filter((card) => containsText(card.term)),
-    ...cards.filter((card) => !containsText(card.term) && containsText(card.definition)),
+    ...cards.filter((card) => !containsText(card.term) && !card.isLocked && containsText(card.definition)),
   ];
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { LEVEL_FACTS } from "@/catalog/topics";
 import type { PromptPair } from "@/catalog/types";
 import {
   AppText,
@@ -15,12 +16,14 @@ import {
 } from "@/components/kit";
 import { LessonRows } from "@/components/SkillLessons";
 import { StepCard } from "@/components/StepCard";
-import type { RouteProps } from "@/hooks/navigation";
+import { useAppNavigation, type RouteProps } from "@/hooks/navigation";
 import { useServices } from "@/hooks/services";
+import { SLOW_POLL_INTERVAL_MS, useClockValue } from "@/hooks/use-clock";
 import { useSettings, useStudentProfile, useStudyMutation, useStudyQuery } from "@/hooks/use-study";
-import { formatCount } from "@/lib/format-text";
-import { applyExtraTime } from "@/rules/deadlines";
+import { formatCount, joinWithDots } from "@/lib/format-text";
+import { applyExtraTime, isInTime } from "@/rules/deadlines";
 import { ESSAY_MINUTES, getWordCount } from "@/rules/essay";
+import type { EssayDraft } from "@/storage/schema";
 import { findPrompt, loadWriting, startEssay } from "@/study/essays";
 import { space, useBreakpoints, usePalette } from "@/theme";
 import { describeEssay } from "./essay-text";
@@ -54,6 +57,22 @@ function PairTile({
   );
 }
 
+function DraftCard({ draft }: { draft: EssayDraft }) {
+  const navigation = useAppNavigation();
+  const isExpired = useClockValue((now) => !isInTime(now, draft.deadline), SLOW_POLL_INTERVAL_MS);
+  return (
+    <StepCard
+      overline={isExpired ? "Time is up" : "Unfinished"}
+      title="Your writing"
+      detail={joinWithDots(LEVEL_FACTS[draft.level].name, formatCount(getWordCount(draft.body), "word"))}
+      icon="timer"
+      tone="notice"
+      action={isExpired ? "Review" : "Resume"}
+      onPress={() => navigation.navigate("EssayEditor", { essayId: draft.id })}
+    />
+  );
+}
+
 export function WritingScreen({ navigation }: RouteProps<"Writing">) {
   const { catalog, clock } = useServices().study;
   const { level } = useStudentProfile();
@@ -77,17 +96,7 @@ export function WritingScreen({ navigation }: RouteProps<"Writing">) {
         title={`One of two prompts, ${minutes} minutes`}
         text="On test day this comes first. It isn’t scored, but the schools you apply to will read it."
       />
-      {draft && (
-        <StepCard
-          overline="Unfinished"
-          title="Your writing"
-          detail={`${formatCount(getWordCount(draft.body), "word")} so far`}
-          icon="timer"
-          tone="notice"
-          action="Resume"
-          onPress={() => navigation.navigate("EssayEditor", { essayId: draft.id })}
-        />
-      )}
+      {draft && <DraftCard draft={draft} />}
       {essays.length > 0 && (
         <TitledGroup title="What you’ve written">
           <RowGroup>

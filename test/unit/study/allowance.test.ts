@@ -4,7 +4,7 @@ import { abandonAttempt } from "@/study/finish";
 import { moveOnFrom } from "@/study/questions";
 import { loadRedoable, startRedo } from "@/study/redo";
 import { startSection } from "@/study/sections";
-import { loadProspect, startAdaptive, startForm } from "@/study/start";
+import { loadBriefing, startAdaptive, startForm } from "@/study/start";
 import { getQuestionId } from "../../fixtures/catalog";
 import {
   answerQuestions,
@@ -61,7 +61,7 @@ describe("untimed questions", () => {
   test("ruling 16: with 3 left, a 6-question passage is announced, scored out of 3 and resumed at the 4th", async () => {
     const formId = "middle-main-idea-1";
     await insertFreeSightings(study, 7, TODAY);
-    expect(await loadProspect(study, formId)).toMatchObject({ newQuestions: 6, obstacle: null });
+    expect(await loadBriefing(study, formId)).toMatchObject({ newQuestions: 6, obstacle: null });
 
     const attemptId = await runDrill(study, formId, [RIGHT, RIGHT, WRONG]);
     expect(tallyOf(await loadResponses(study, attemptId))).toEqual({ right: 2, wrong: 1, blank: 0 });
