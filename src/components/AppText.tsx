@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { largestFontScale, typeScale, usePalette, useTextScale, type TypeRole } from "@/theme";
+import { getColorStyle, largestFontScale, typeScale, usePalette, useTextScale, type TypeRole } from "@/theme";
 
 interface AppTextProps extends TextProps {
   type?: TypeRole;
@@ -18,7 +18,7 @@ export function AppText({ type = "body", color, soft, center, style, ...rest }: 
       maxFontSizeMultiplier={largestFontScale(type) / scale}
       style={[
         styles[type],
-        { color: color ?? (soft ? palette.inkSoft : palette.ink) },
+        getColorStyle({ color: color ?? (soft ? palette.inkSoft : palette.ink) }),
         isScaled && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         center && styles.center,
         style,

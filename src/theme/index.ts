@@ -1,5 +1,6 @@
 export * from "./breakpoints";
+export * from "./color-style";
 export * from "./palette";
 export * from "./scales";
-export * from "./type";
 export * from "./text-scale";
+export * from "./type";

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
-import { corner, raisedEdge, space, TOUCH_TARGET, usePalette, type ToneName } from "@/theme";
+import { corner, getColorStyle, raisedEdge, space, TOUCH_TARGET, usePalette, type ToneName } from "@/theme";
 import { AppText } from "../AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -46,7 +46,7 @@ export function RaisedButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor, borderColor, borderBottomColor },
+        getColorStyle({ backgroundColor, borderColor, borderBottomColor }),
         (compact || toolbar || iconOnly) && styles.compact,
         toolbar && styles.toolbar,
         grow && styles.grow,

@@ -1,14 +1,26 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { CHOICE_LETTERS } from "@/rules/exam";
-import { corner, face, raisedEdge, space, usePalette, type Palette, type ToneName } from "@/theme";
+import {
+  corner,
+  face,
+  getColorStyle,
+  raisedEdge,
+  space,
+  usePalette,
+  type Palette,
+  type ToneName,
+} from "@/theme";
 
 /** The raised row around a choice, tinted with `tone` when the choice is selected or graded. */
 export function getChoiceStyle(palette: Palette, tone?: ToneName) {
   const colors = tone && palette.tones[tone];
   return [
     styles.frame,
-    { backgroundColor: colors?.wash ?? palette.panel, borderColor: colors?.edge ?? palette.control },
+    getColorStyle({
+      backgroundColor: colors?.wash ?? palette.panel,
+      borderColor: colors?.edge ?? palette.control,
+    }),
   ];
 }
 
@@ -27,7 +39,10 @@ export function ChoiceContent({
     <>
       <Text
         allowFontScaling={false}
-        style={[styles.letter, { backgroundColor: colors?.fill ?? well, color: colors?.onFill ?? inkSoft }]}
+        style={[
+          styles.letter,
+          getColorStyle({ backgroundColor: colors?.fill ?? well, color: colors?.onFill ?? inkSoft }),
+        ]}
       >
         {CHOICE_LETTERS[index]}
       </Text>

@@ -62,7 +62,8 @@ function InkedPage({ editor, page }: EditorProps & { page: PageWindow }) {
 
 /** All that renders when the pen moves. */
 function LiveStroke({ editor, scale }: EditorProps & { scale: number }) {
-  const { trail, tip } = useStore(editor.store);
+  const trail = useStore(editor.store, (state) => state.trail);
+  const tip = useStore(editor.store, (state) => state.tip);
   if (!tip) return null;
   return (
     <>

@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { spokenSpans } from "@/catalog/spoken";
 import { Icon } from "@/components/kit";
@@ -7,6 +7,7 @@ import { SpanLine } from "@/components/rich-text/SpanLine";
 import { playChoiceHaptic } from "@/device/haptics";
 import { CHOICE_LETTERS } from "@/rules/exam";
 import { usePalette } from "@/theme";
+import { PrerenderedContent } from "./PrerenderedContent";
 import { useMarks, useRunnerSession, useRunnerState } from "./runner-session";
 
 interface ChoiceProps {
@@ -15,14 +16,20 @@ interface ChoiceProps {
   isRuledOut: boolean;
 }
 
-const useChoiceSpans = (index: number) => useRunnerState((state) => state.question.choices[index]) ?? [];
-
-function ChoiceText({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
+const ChoiceText = memo(function ChoiceText({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
   const { inkFaint } = usePalette();
   return (
-    <SpanLine spans={useChoiceSpans(index)} struck={isRuledOut} color={isRuledOut ? inkFaint : undefined} />
+    <PrerenderedContent
+      renderContent={({ choices }) => (
+        <SpanLine
+          spans={choices[index] ?? []}
+          struck={isRuledOut}
+          color={isRuledOut ? inkFaint : undefined}
+        />
+      )}
+    />
   );
-}
+});
 
 /** Memoized so that a new question renders only the text, not the letter and the views around it. */
 const LetteredChoice = memo(function LetteredChoice({ index, isChosen, isRuledOut }: ChoiceProps) {
@@ -36,6 +43,8 @@ const LetteredChoice = memo(function LetteredChoice({ index, isChosen, isRuledOu
 function ChoiceButton(props: ChoiceProps) {
   const { index, isChosen, isRuledOut } = props;
   const session = useRunnerSession();
+  const spans = useRunnerState((state) => state.question.choices[index]);
+  const spokenText = useMemo(() => spokenSpans(spans ?? []), [spans]);
   const chooseAnswer = useCallback(() => {
     session.markQuestion({ type: "choose", choice: index });
     playChoiceHaptic();
@@ -43,7 +52,7 @@ function ChoiceButton(props: ChoiceProps) {
   return (
     <Pressable
       role="radio"
-      aria-label={`${CHOICE_LETTERS[index]}, ${spokenSpans(useChoiceSpans(index))}${isRuledOut ? ", ruled out" : ""}`}
+      aria-label={`${CHOICE_LETTERS[index]}, ${spokenText}${isRuledOut ? ", ruled out" : ""}`}
       aria-checked={isChosen}
       onPress={chooseAnswer}
       style={({ pressed }) => [styles.choice, pressed && styles.pressed]}

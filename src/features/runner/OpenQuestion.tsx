@@ -7,6 +7,7 @@ import { CHOICE_LETTERS } from "@/rules/exam";
 import { space } from "@/theme";
 import { ChoiceRow } from "./ChoiceRow";
 import { FlagToggle } from "./FlagToggle";
+import { PrerenderedContent } from "./PrerenderedContent";
 import { useRunnerSession, useRunnerState } from "./runner-session";
 
 function QuestionHeading() {
@@ -26,10 +27,6 @@ function DifficultyTag() {
   return <Tag label={`Difficulty ${difficulty} of ${HARDEST}`} tone={section} />;
 }
 
-function CurrentStem() {
-  return <Stem question={useRunnerState((state) => state.question)} />;
-}
-
 export function OpenQuestion({ isRedo }: { isRedo: boolean }) {
   const { kind } = useRunnerSession().attempt;
   return (
@@ -40,7 +37,7 @@ export function OpenQuestion({ isRedo }: { isRedo: boolean }) {
         {kind === "adaptive" && <DifficultyTag />}
         <FlagToggle />
       </Row>
-      <CurrentStem />
+      <PrerenderedContent renderContent={(question) => <Stem question={question} />} />
       <Column gap="sm" role="radiogroup" aria-label="Answer choices">
         {CHOICE_LETTERS.map((letter, index) => (
           <ChoiceRow key={letter} index={index} />

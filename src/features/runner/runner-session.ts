@@ -6,6 +6,7 @@ import type { Question } from "@/catalog/types";
 import type { ScratchPadHandle } from "@/components/scratch-pad/ScratchPad";
 import type { Services } from "@/hooks/services";
 import { isInTime } from "@/rules/deadlines";
+import { checksEachQuestion } from "@/rules/exam";
 import { applyMark, UNMARKED, type MarkAction, type Marks } from "@/rules/marks";
 import type { Draft } from "@/storage/schema";
 import { keepDraft, keepInk } from "@/study/answers";
@@ -23,6 +24,8 @@ import { closeSection } from "@/study/sections";
 interface RunnerState {
   position: number;
   question: Question;
+  /** Unset in practice, where a question is charged to the allowance only when it is shown. */
+  nextQuestion: Question | undefined;
   /** The question is the first of its passage. */
   startsPassage: boolean;
   /** Keyed by position. Holds each question that has been displayed and is still open. */
@@ -44,6 +47,9 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
     return {
       position,
       question,
+      nextQuestion: checksEachQuestion(attempt.kind)
+        ? undefined
+        : study.catalog.question(questionIds[position + 1] ?? ""),
       startsPassage: isFirstOfPassage(study.catalog, question, questionIds[position - 1]),
     };
   }
