@@ -3,7 +3,7 @@ import { activityOf, type Activity } from "@/catalog/syllabus";
 import { SKILLS, STRATEGY_LESSON_IDS, type SkillId } from "@/catalog/topics";
 import { formatCount } from "@/lib/format-text";
 import { applyExtraTime } from "@/rules/deadlines";
-import { SECONDS_PER_QUESTION, type ExamLevel } from "@/rules/exam";
+import { SECONDS_PER_QUESTION } from "@/rules/exam";
 import { getRecommendations, type Recommendation, type TimedAnswer } from "@/rules/pacing";
 import { outcomeOf } from "@/rules/scoring";
 import { readResults, type AttemptResults } from "./attempt-view";
