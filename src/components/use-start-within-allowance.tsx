@@ -12,13 +12,13 @@ export function useStartWithinAllowance<Args extends unknown[]>(
   const navigation = useAppNavigation();
   const { data: access } = useAccess();
   const [wasRefused, setWasRefused] = useState(false);
-  const start = useStudyMutation(startAttempt, (outcome) => {
+  const startPractice = useStudyMutation(startAttempt, (outcome) => {
     setWasRefused(outcome.kind !== "open");
     if (outcome.kind === "open") openRunner(navigation, outcome.attemptId);
   });
   const isAtLimit = wasRefused && access && !access.hasPass && access.allowance.leftToday === 0;
   return {
-    start,
+    startPractice,
     limitOffer: isAtLimit ? <LimitOffer shortfall={{ needed: 1, allowance: access.allowance }} /> : null,
   };
 }

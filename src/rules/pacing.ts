@@ -39,7 +39,7 @@ function getPointsLost({ outcome }: TimedAnswer<unknown>): number {
 }
 
 /** At most three recommendations, ordered by the points lost on the questions that each concerns. */
-export function getRecommendations<SkillId>(
+export function rankRecommendations<SkillId>(
   answers: readonly TimedAnswer<SkillId>[],
 ): Recommendation<SkillId>[] {
   const timeSinks = answers.filter(isTimeSink);

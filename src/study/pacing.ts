@@ -4,7 +4,7 @@ import { SKILLS, STRATEGY_LESSON_IDS, type SkillId } from "@/catalog/topics";
 import { formatCount } from "@/lib/format-text";
 import { applyExtraTime } from "@/rules/deadlines";
 import { SECONDS_PER_QUESTION } from "@/rules/exam";
-import { getRecommendations, type Recommendation, type TimedAnswer } from "@/rules/pacing";
+import { rankRecommendations, type Recommendation, type TimedAnswer } from "@/rules/pacing";
 import { outcomeOf } from "@/rules/scoring";
 import { readResults, type AttemptResults } from "./attempt-view";
 import { readNextDrillId } from "./next-drill";
@@ -73,7 +73,7 @@ const RECOMMENDED_LESSON_IDS = {
 export async function readNextSteps(context: UseCaseContext, attemptId: string): Promise<NextStep[]> {
   const results = await readResults(context, attemptId);
   const steps: NextStep[] = [];
-  for (const recommendation of getRecommendations(getPacedAnswers(context.catalog, results))) {
+  for (const recommendation of rankRecommendations(getPacedAnswers(context.catalog, results))) {
     const activityId =
       recommendation.kind === "practiceSkill"
         ? await readNextDrillId(context, results.attempt.level, recommendation.skillId)

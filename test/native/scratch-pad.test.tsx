@@ -71,10 +71,10 @@ describe("the page", () => {
 
   test("can be reached to its foot in a short pad, and shows whole in a tall one", () => {
     open();
-    for (let step = 0; step < 3; step++) press("Move down the page");
+    for (let step = 0; step < 5; step++) press("Move down the page");
     expect(screen.getByLabelText("Move down the page")).toBeDisabled();
     tap(0, 1000);
-    resize(250, 700);
+    resize(250, 1000);
     tap(0, 0);
     expect(drawn()).toEqual([`0,${PAGE.height},0.5`, "0,0,0.5"]);
     expect(screen.queryByLabelText("Move up the page")).toBeNull();
@@ -97,7 +97,7 @@ describe("the page", () => {
 
 describe("the preview", () => {
   test.each([
-    ["all four corners", [dot(0, 0), dot(1000, 0), dot(0, PAGE.height), dot(1000, PAGE.height)], 600, 0],
+    ["all four corners", [dot(0, 0), dot(1000, 0), dot(0, PAGE.height), dot(1000, PAGE.height)], 900, 0],
     ["one mark far down the page", [dot(500, 2000)], 120, 1760],
   ])("shows %s", (_, strokes, height, top) => {
     render(<InkPreview ink={encodeInk(strokes)} />);

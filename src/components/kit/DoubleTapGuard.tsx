@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Column } from "./Stacks";
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Ignores touches just after mounting, so that a double tap cannot hit a button that replaced its target. */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {

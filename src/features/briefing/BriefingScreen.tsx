@@ -37,7 +37,7 @@ export function BriefingScreen({ navigation, route }: RouteProps<"Briefing">) {
   const { reminders } = useServices();
   const query = useStudyQuery("briefing", loadBriefing, [route.params.formId]);
   // popTo returns to an open runner, as openRunner does, and otherwise replaces this screen.
-  const start = useStudyMutation(startForm, (outcome) =>
+  const openAttempt = useStudyMutation(startForm, (outcome) =>
     outcome.kind === "open"
       ? navigation.popTo("Runner", { attemptId: outcome.attemptId })
       : void query.refetch(),
@@ -48,7 +48,7 @@ export function BriefingScreen({ navigation, route }: RouteProps<"Briefing">) {
   async function startAttempt() {
     // Asked before the clock starts, so that the system's prompt costs no test time.
     if (isTimed(form.kind)) await reminders.requestPermission().catch(() => undefined);
-    start(form.id);
+    openAttempt(form.id);
   }
 
   const startButton = (

@@ -42,7 +42,7 @@ export function MistakeDetail({ questionId, reservedWidth }: { questionId: strin
         <RaisedButton
           icon="shuffle"
           label="Try a similar question"
-          onPress={() => similarQuestion.start(questionId)}
+          onPress={() => similarQuestion.startPractice(questionId)}
         />
       )}
     </PastAnswer>

@@ -5,7 +5,7 @@ import { startAdaptive } from "@/study/start";
 
 export function AdaptiveCard() {
   const { level } = useStudentProfile();
-  const { start, limitOffer } = useStartWithinAllowance(startAdaptive);
+  const { startPractice, limitOffer } = useStartWithinAllowance(startAdaptive);
   return (
     <>
       <Panel tone="brand" label="Adaptive Practice">
@@ -20,7 +20,7 @@ export function AdaptiveCard() {
             </AppText>
           </Column>
         </Row>
-        <RaisedButton compact label="Start practicing" onPress={() => start(level)} />
+        <RaisedButton compact label="Start practicing" onPress={() => startPractice(level)} />
       </Panel>
       {limitOffer}
     </>

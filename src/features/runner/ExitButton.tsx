@@ -30,7 +30,7 @@ export function ExitButton() {
   const navigation = useAppNavigation();
   const session = useRunnerSession();
   const [step, setStep] = useState<"idle" | "confirming" | "leaving">("idle");
-  const abandon = useStudyMutation(abandonAttempt);
+  const stopAttempt = useStudyMutation(abandonAttempt);
   const { title, text, leave, stop } = getExitDialogText(session.attempt.kind);
 
   // Android's back button asks the same question.
@@ -56,7 +56,7 @@ export function ExitButton() {
                   secondary
                   tone={isTimed(session.attempt.kind) ? "wrong" : "brand"}
                   label={stop}
-                  onPress={() => abandon(sectionTargetOf(session.attempt), session.flushDrafts())}
+                  onPress={() => stopAttempt(sectionTargetOf(session.attempt), session.flushDrafts())}
                 />
               )}
             </>

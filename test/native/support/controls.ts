@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/kit";
 import type { TabParams } from "@/hooks/navigation";
 
 type AccessibleName = string | RegExp;
@@ -21,6 +22,8 @@ export async function advanceClock(durationMs: number): Promise<void> {
 
 /** Presses the first enabled control that has `role` and `name` and is not on a covered screen. */
 export async function pressControl(role: string, name: AccessibleName): Promise<void> {
+  // A quicker press would be ignored as the second half of a double tap.
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
   const [control] = screen.queryAllByRole(role, { name, disabled: false });
   if (!control) throw new Error(`No enabled control has role "${role}" and name ${name}.`);
   fireEvent.press(control);

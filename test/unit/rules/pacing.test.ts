@@ -1,4 +1,4 @@
-import { getRecommendations, isRushedMiss, isTimeSink, type TimedAnswer } from "@/rules/pacing";
+import { rankRecommendations, isRushedMiss, isTimeSink, type TimedAnswer } from "@/rules/pacing";
 
 const createAnswer = (changes: Partial<TimedAnswer>): TimedAnswer => ({
   skillId: "fractions",
@@ -38,7 +38,7 @@ test("pacing: the three recommendations with the most points lost are kept", () 
     createAnswer({ outcome: "right", seconds: 200 }),
     createAnswer({ outcome: "unreached", seconds: 0 }),
   ];
-  expect(getRecommendations(answers)).toEqual([
+  expect(rankRecommendations(answers)).toEqual([
     { kind: "slowDown", rushedCount: 3, pointsAtStake: 3.75 },
     { kind: "practiceSkill", skillId: "fractions", missCount: 2, pointsAtStake: 2.25 },
     { kind: "moveOn", timeSinkCount: 2, unreachedCount: 1, pointsAtStake: 2 },
@@ -46,5 +46,5 @@ test("pacing: the three recommendations with the most points lost are kept", () 
 });
 
 test("pacing: a test without a lost point has no recommendation", () => {
-  expect(getRecommendations([createAnswer({ seconds: 500 }), createAnswer({ seconds: 1 })])).toEqual([]);
+  expect(rankRecommendations([createAnswer({ seconds: 500 }), createAnswer({ seconds: 1 })])).toEqual([]);
 });
