@@ -46,6 +46,7 @@ test("exam tools: a highlighted sentence survives the next question and a reload
   await app.launchAsNewStudent("middle");
   await app.startDrill("Inference 1", "Reading");
   const sentence = app.getText(/^Moths were batting at the lamp over Gate Two\.\s*$/);
+  await app.waitForDatabase();
   await sentence.click({ position: { x: 10, y: 10 } });
   await app.practiceQuestions(["right"]);
   await app.waitForQuestion(2);
