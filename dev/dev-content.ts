@@ -16,12 +16,12 @@ const createShortTest = (source: TestForm): TestForm => ({
 
 export function getDevContent(): ContentBundle {
   const { hasShortTest, hasContentFault } = getDevOptions();
-  const { index, shards } = contentBundle;
+  const { index, getPackedShard } = contentBundle;
   const shortTests = hasShortTest
     ? index.forms.filter((form) => form.id.endsWith("-test-1")).map(createShortTest)
     : [];
   return {
     index: { ...index, forms: [...index.forms, ...shortTests] },
-    shards: hasContentFault ? {} : shards,
+    getPackedShard: hasContentFault ? () => undefined : getPackedShard,
   };
 }

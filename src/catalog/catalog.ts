@@ -11,6 +11,7 @@ import type {
   Question,
   QuestionFacts,
   QuestionShard,
+  ShardListing,
   TestForm,
 } from "./types";
 
@@ -23,33 +24,37 @@ export const questionIdsOf = ({ sections }: { sections: readonly { questionIds: 
 export const getTotalMinutes = ({ sections }: Pick<TestForm, "sections">): number =>
   sumOf(sections, (section) => section.minutes);
 
-export function createCatalog({ index, shards }: ContentBundle) {
-  const facts = new Map<string, QuestionFacts>();
-  for (const { id: shardId, level, hasPassage, questions } of index.shards) {
-    for (const [id, skillId, difficulty, correctIndex] of questions) {
-      const { topicId } = SKILLS[skillId];
-      const passageId = hasPassage ? shardId : null;
-      facts.set(id, {
-        id,
-        shardId,
-        level,
-        section: sectionOfSkill(skillId),
-        topicId,
-        skillId,
-        passageId,
-        difficulty,
-        correctIndex,
-      });
-    }
-  }
+export function createCatalog({ index, getPackedShard }: ContentBundle) {
+  const listingsByQuestionId = new Map<string, ShardListing>();
+  index.shards.forEach((listing) =>
+    listing.questions.forEach((entry) => listingsByQuestionId.set(entry[0], listing)),
+  );
   const forms = new Map(index.forms.map((form) => [form.id, form]));
   const lessons = new Map(index.lessons.map((lesson) => [lesson.id, lesson]));
   const shardCache = new LRUCache<string, object>({ max: MAX_CACHED_SHARDS });
 
+  function getFacts(id: string): QuestionFacts | undefined {
+    const listing = listingsByQuestionId.get(id);
+    const entry = listing?.questions.find(([entryId]) => entryId === id);
+    if (!listing || !entry) return undefined;
+    const [, skillId, difficulty, correctIndex] = entry;
+    return {
+      id,
+      shardId: listing.id,
+      level: listing.level,
+      section: sectionOfSkill(skillId),
+      topicId: SKILLS[skillId].topicId,
+      skillId,
+      passageId: listing.hasPassage ? listing.id : null,
+      difficulty,
+      correctIndex,
+    };
+  }
+
   function loadShard(shardId: string): object {
-    const loadPacked = shards[shardId];
-    if (!loadPacked) throw new Error(`shardId "${shardId}" is not in the content bundle.`);
-    const shard = shardCache.get(shardId) ?? (unpackShard(loadPacked()) as object);
+    const packedShard = getPackedShard(shardId);
+    if (!packedShard) throw new Error(`shardId "${shardId}" is not in the content bundle.`);
+    const shard = shardCache.get(shardId) ?? (unpackShard(packedShard) as object);
     shardCache.set(shardId, shard);
     return shard;
   }
@@ -57,11 +62,11 @@ export function createCatalog({ index, shards }: ContentBundle) {
   return {
     keysVersion: index.keysVersion,
     /** Undefined for a question that only a newer version of the app has. */
-    facts: (id: string) => facts.get(id),
+    facts: getFacts,
     question(id: string): Question | undefined {
-      const known = facts.get(id);
-      const text = known && (loadShard(known.shardId) as QuestionShard).questions[id];
-      return text && { ...known, ...text };
+      const facts = getFacts(id);
+      const text = facts && (loadShard(facts.shardId) as QuestionShard).questions[id];
+      return text && { ...facts, ...text };
     },
     passage: (id: string) => (loadShard(id) as QuestionShard).passage,
     form: (id: string) => forms.get(id),

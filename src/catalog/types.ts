@@ -110,6 +110,6 @@ export interface ContentIndex {
 
 export interface ContentBundle {
   index: ContentIndex;
-  /** Packed JSON by shard or lesson id, evaluated on first use. */
-  shards: Record<string, () => string>;
+  /** Takes a shard or lesson id. Returns undefined for an unknown id. */
+  getPackedShard(shardId: string): string | undefined;
 }

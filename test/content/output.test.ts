@@ -11,8 +11,8 @@ import { CARD_FILE, LESSON_BODY, LESSON_FILE, LESSON_PATH, MATH_FILE, MATH_PATH,
 
 function compileCatalog(files: SourceFiles) {
   const { index, shards } = compileBank(loadFiles(files));
-  const loaders = [...shards].map(([id, shard]) => [id, () => packShard(shard)] as const);
-  return createCatalog({ index, shards: Object.fromEntries(loaders) });
+  const packedShards = new Map([...shards].map(([id, shard]) => [id, packShard(shard)]));
+  return createCatalog({ index, getPackedShard: (shardId) => packedShards.get(shardId) });
 }
 
 const catalog = compileCatalog(SAMPLE_FILES);

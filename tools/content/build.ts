@@ -13,6 +13,17 @@ function inputsDigest(): string {
   return digest(files.sort().map((file) => [file, readFileSync(file, "utf8")]), 16);
 }
 
+/** The index is JSON text and the shards are behind one function, so that launch compiles and allocates little. */
+const buildEntrySource = (shardIds: string[]) => `exports.contentBundle = {
+  index: JSON.parse(require("./content-index.json")),
+  getPackedShard(shardId) {
+    switch (shardId) {
+${shardIds.map((id) => `      case "${id}": return require("./${id}.json");`).join("\n")}
+    }
+  },
+};
+`;
+
 async function buildIfStale() {
   const stamp = path.join(OUTPUT, `${inputsDigest()}.stamp`);
   if (existsSync(stamp)) return;
@@ -22,10 +33,9 @@ async function buildIfStale() {
 
   rmSync(OUTPUT, { recursive: true, force: true });
   mkdirSync(OUTPUT);
-  writeFileSync(path.join(OUTPUT, "content-index.json"), JSON.stringify(index));
+  writeFileSync(path.join(OUTPUT, "content-index.json"), JSON.stringify(JSON.stringify(index)));
   for (const [id, shard] of shards) writeFileSync(path.join(OUTPUT, `${id}.json`), JSON.stringify(packShard(shard)));
-  const loaders = [...shards.keys()].map((id) => `"${id}": () => require("./${id}.json"),`).join("\n");
-  writeFileSync(path.join(OUTPUT, "index.js"), `exports.contentBundle = { index: require("./content-index.json"), shards: {\n${loaders}\n} };\n`);
+  writeFileSync(path.join(OUTPUT, "index.js"), buildEntrySource([...shards.keys()]));
   writeFileSync(stamp, "");
 }
 

@@ -35,7 +35,7 @@ const questionIds = forms.flatMap((form) => form.sections.flatMap((section) => s
 
 /** The correct choice of every question is index 0. */
 export const catalog = createCatalog({
-  shards: {},
+  getPackedShard: () => undefined,
   index: {
     keysVersion: "test",
     forms,
