@@ -19,6 +19,7 @@ export async function putWork<Name extends SyncedTableName>(
   tableName: Name,
   rows: SyncedRow<Name>[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const table = syncedTables[tableName];
   const key = Object.values(getTableColumns(table)).find((column) => column.primary)
     .name as keyof SyncedRow<Name>;

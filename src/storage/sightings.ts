@@ -5,6 +5,7 @@ import type { Sql } from "./database";
 import { sightings, standings } from "./schema";
 
 export async function unseenAmong(sql: Sql, questionIds: string[]): Promise<string[]> {
+  if (questionIds.length === 0) return [];
   const rows = await sql
     .select({ id: sightings.questionId })
     .from(sightings)

@@ -2,11 +2,11 @@ import type { Sql } from "./database";
 import { readMetadata, writeMetadata } from "./device-metadata";
 
 export async function readSyncSettings(sql: Sql) {
-  const lastSyncAt = await readMetadata(sql, "lastSyncAt");
+  const { syncEnabled, syncAccount, lastSyncAt } = await readMetadata(sql);
   return {
-    isEnabled: (await readMetadata(sql, "syncEnabled")) !== "false",
+    isEnabled: syncEnabled !== "false",
     /** The id of the cloud account that the local data is linked to; null before the first sync. */
-    account: (await readMetadata(sql, "syncAccount")) ?? null,
+    account: syncAccount ?? null,
     lastSyncAt: lastSyncAt ? Number(lastSyncAt) : null,
   };
 }

@@ -1,7 +1,6 @@
 import type { ExamLevel } from "@/rules/exam";
 import { putWork } from "@/storage/outbox";
 import { doneLessonIds } from "@/storage/plans";
-import { readAccess } from "./access";
 import { tickPlan } from "./plan-upkeep";
 import { readCurrentWeek } from "./plan-view";
 import { command, quietCommand, view } from "./study";
@@ -10,15 +9,12 @@ export const loadDoneLessons = view(async ({ sql }) => new Set(await doneLessonI
 
 /** The first unlocked, unfinished lesson: from this week's plan if possible, otherwise in teaching order. */
 export const loadNextLesson = quietCommand(async (context, level: ExamLevel) => {
-  const { sql, catalog } = context;
-  const { hasPass } = await readAccess(context);
-  const doneIds = await doneLessonIds(sql);
-  const planned = (await readCurrentWeek(context, level)).tasks.flatMap(
-    (task) => catalog.lesson(task.refId) ?? [],
-  );
+  const { catalog } = context;
+  const { tasks, access, finishedRefIds } = await readCurrentWeek(context, level);
+  const plannedLessons = tasks.flatMap((task) => catalog.lesson(task.refId) ?? []);
   return (
-    [...planned, ...catalog.lessons(level)].find(
-      ({ id, free }) => (free || hasPass) && !doneIds.includes(id),
+    [...plannedLessons, ...catalog.lessons(level)].find(
+      ({ id, free }) => (free || access.hasPass) && !finishedRefIds.has(id),
     ) ?? null
   );
 });

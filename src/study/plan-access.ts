@@ -3,7 +3,7 @@ import { activityOf, type Activity } from "@/catalog/syllabus";
 import type { ExamLevel } from "@/rules/exam";
 import { unseenAmong } from "@/storage/sightings";
 import { firstTriesByTopic } from "@/storage/standings";
-import { readAccess } from "./access";
+import type { Access } from "./access";
 import type { UseCaseContext } from "./study";
 
 /** The free forms of `level` that have more unseen questions than `remainingCount`. */
@@ -22,8 +22,11 @@ async function readOverLimitFormIds(
 }
 
 /** Which plan activities the student can finish with their pass or their remaining total allowance. */
-export async function readPlanAccess(context: UseCaseContext, level: ExamLevel) {
-  const { hasPass, allowance } = await readAccess(context);
+export async function readPlanAccess(
+  context: UseCaseContext,
+  level: ExamLevel,
+  { hasPass, allowance }: Access,
+) {
   const overLimitFormIds = hasPass ? [] : await readOverLimitFormIds(context, level, allowance.leftInAll);
   const answeredTopicIds = (await firstTriesByTopic(context.sql, level)).map((topic) => topic.topicId);
 

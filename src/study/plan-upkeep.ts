@@ -22,7 +22,7 @@ import {
   refsTickedBefore,
 } from "@/storage/plans";
 import type { PlanItem, StoredPlan } from "@/storage/schema";
-import { readAccess } from "./access";
+import { readAccess, type Access } from "./access";
 import { readWeakTopics } from "./bands";
 import { readPlanAccess } from "./plan-access";
 import type { UseCaseContext } from "./study";
@@ -32,13 +32,14 @@ export interface PlanWeek {
   calendar: PlanCalendar;
   weekStart: Day;
   items: PlanItem[];
+  access: Access;
+  /** The ids of every finished form and lesson. */
+  finishedRefIds: Set<string>;
 }
 
 /** A level's plan starts on the day it is first needed. */
-async function readThisWeek(
-  { sql, now, today, deviceId }: UseCaseContext,
-  level: ExamLevel,
-): Promise<PlanWeek> {
+async function readThisWeek(context: UseCaseContext, level: ExamLevel): Promise<PlanWeek> {
+  const { sql, now, today, deviceId } = context;
   const stored = await findPlan(sql, level);
   const plan = stored ?? {
     level,
@@ -50,30 +51,34 @@ async function readThisWeek(
   if (!stored) await putWork(sql, "plans", [plan]);
   const calendar = planCalendar(plan, (await findProfile(sql))?.testDate ?? null, today);
   const weekStart = weekStartOf(plan.startDate, calendar.week);
-  return { plan, calendar, weekStart, items: await planItemsBetween(sql, level, weekStart, weekStart) };
-}
-
-export async function readFinishedRefs({ sql }: UseCaseContext): Promise<Set<string>> {
-  return new Set([...(await lastFinishedByForm(sql)).keys(), ...(await doneLessonIds(sql))]);
+  return {
+    plan,
+    calendar,
+    weekStart,
+    items: await planItemsBetween(sql, level, weekStart, weekStart),
+    access: await readAccess(context),
+    finishedRefIds: new Set([...(await lastFinishedByForm(sql)).keys(), ...(await doneLessonIds(sql))]),
+  };
 }
 
 /** With the pass, a task that only its free alternative completed is `deferred` instead of `credited`. */
-async function readCompletedRefs(context: UseCaseContext, { plan, weekStart }: PlanWeek) {
-  const { hasPass } = await readAccess(context);
-  const finished = await readFinishedRefs(context);
+async function readCompletedRefs(
+  context: UseCaseContext,
+  { plan, weekStart, access, finishedRefIds }: PlanWeek,
+) {
   const doneRefIds = await refsTickedBefore(context.sql, plan.level, weekStart);
-  const deferred = new Set(doneRefIds.filter((refId) => hasPass && !finished.has(refId)));
-  return { finished, deferred, credited: new Set(doneRefIds.filter((refId) => !deferred.has(refId))) };
+  const deferred = new Set(doneRefIds.filter((refId) => access.hasPass && !finishedRefIds.has(refId)));
+  return { deferred, credited: new Set(doneRefIds.filter((refId) => !deferred.has(refId))) };
 }
 
 export async function readPlanRequest(context: UseCaseContext, thisWeek: PlanWeek): Promise<PlanRequest> {
   const { level } = thisWeek.plan;
-  const { finished, deferred, credited } = await readCompletedRefs(context, thisWeek);
+  const { deferred, credited } = await readCompletedRefs(context, thisWeek);
   return {
     syllabus: deferTasks(syllabusOf(context.catalog, level), deferred),
     weakTopicIds: await readWeakTopics(context, level),
     credited,
-    finished,
+    finished: thisWeek.finishedRefIds,
     totalWeeks: thisWeek.calendar.totalWeeks,
   };
 }
@@ -150,8 +155,8 @@ const markItemsDone = ({ sql, now, deviceId }: UseCaseContext, items: PlanItem[]
 
 /** Updates a stored week for changes since it was planned: completed work, and the test date. */
 async function reconcileWeek(context: UseCaseContext, thisWeek: PlanWeek): Promise<void> {
-  const { plan, calendar, items } = thisWeek;
-  const { credited, finished } = await readCompletedRefs(context, thisWeek);
+  const { plan, calendar, items, finishedRefIds } = thisWeek;
+  const { credited } = await readCompletedRefs(context, thisWeek);
   const pendingItems = items.filter((item) => isPending(item) && !item.isRepeat);
   // The week was stored before an earlier week's work was known: by a fast clock, or on an offline device.
   if (pendingItems.some((item) => credited.has(item.refId))) return replan(context, thisWeek);
@@ -163,7 +168,7 @@ async function reconcileWeek(context: UseCaseContext, thisWeek: PlanWeek): Promi
   // Work finished on another device or at the other level did not update these items.
   await markItemsDone(
     context,
-    pendingItems.filter((item) => finished.has(item.refId)),
+    pendingItems.filter((item) => finishedRefIds.has(item.refId)),
   );
 }
 
@@ -180,14 +185,15 @@ export async function upToDateWeek(
   } else {
     await reconcileWeek(context, thisWeek);
   }
-  return readThisWeek(context, level);
+  const { weekStart } = thisWeek;
+  return { ...thisWeek, items: await planItemsBetween(context.sql, level, weekStart, weekStart) };
 }
 
 /** Completes this week's task for `refId`, and every locked task for which `refId` is a free alternative. */
 export async function tickPlan(context: UseCaseContext, level: ExamLevel, refId: string): Promise<void> {
   const isActiveLevel = (await findProfile(context.sql))?.level === level;
-  const { items } = await upToDateWeek(context, level, { countMissedWeeks: isActiveLevel });
-  const { isLocked } = await readPlanAccess(context, level);
+  const { items, access } = await upToDateWeek(context, level, { countMissedWeeks: isActiveLevel });
+  const { isLocked } = await readPlanAccess(context, level, access);
   const pendingItems = items.filter(isPending);
   const matchingItem = pendingItems.find((item) => item.refId === refId);
   const hasAlternative = (item: PlanItem) =>

@@ -8,7 +8,7 @@ import { weekStartOf } from "@/rules/plan-calendar";
 import { planItemsBetween } from "@/storage/plans";
 import type { PlanItem } from "@/storage/schema";
 import { readPlanAccess } from "./plan-access";
-import { readFinishedRefs, readPlanRequest, upToDateWeek, type PlanWeek } from "./plan-upkeep";
+import { readPlanRequest, upToDateWeek, type PlanWeek } from "./plan-upkeep";
 import { quietCommand, type UseCaseContext } from "./study";
 
 export interface ShownTask extends PlannedTask {
@@ -37,8 +37,7 @@ function inStudyOrder(tasks: ShownTask[]): ShownTask[] {
 
 async function readPlan(context: UseCaseContext, level: ExamLevel) {
   const thisWeek = await upToDateWeek(context, level);
-  const finished = await readFinishedRefs(context);
-  const { isLocked, canFinish } = await readPlanAccess(context, level);
+  const { isLocked, canFinish } = await readPlanAccess(context, level, thisWeek.access);
 
   function showTask(task: PlannedTask): ShownTask | [] {
     const activity = activityOf(context.catalog, task.refId);
@@ -47,7 +46,7 @@ async function readPlan(context: UseCaseContext, level: ExamLevel) {
     const options = (locked ? freeAlternativeIds(context.catalog, level, task) : [])
       .flatMap((id) => activityOf(context.catalog, id) ?? [])
       .filter(canFinish);
-    const alternative = options.find(({ id }) => !finished.has(id)) ?? options.at(-1) ?? null;
+    const alternative = options.find(({ id }) => !thisWeek.finishedRefIds.has(id)) ?? options.at(-1) ?? null;
     return {
       ...task,
       activity,
@@ -73,7 +72,8 @@ async function readPastWeeks({ sql }: UseCaseContext, { plan, calendar }: PlanWe
 
 export async function readCurrentWeek(context: UseCaseContext, level: ExamLevel) {
   const { thisWeek, tasks } = await readPlan(context, level);
-  return { calendar: thisWeek.calendar, tasks };
+  const { calendar, access, finishedRefIds } = thisWeek;
+  return { calendar, access, finishedRefIds, tasks };
 }
 
 /** A command, because the first read of a new week stores it. */

@@ -65,13 +65,13 @@ export async function rescore(sql: Sql, catalog: Catalog, questionIds: string[])
 export function openStudy(parts: Omit<Study, "deviceId">): Promise<Study> {
   const { database, catalog, newId } = parts;
   return database.write(async (sql) => {
-    if ((await readMetadata(sql, "keysVersion")) !== catalog.keysVersion) {
+    const metadata = await readMetadata(sql);
+    if (metadata.keysVersion !== catalog.keysVersion) {
       await rescore(sql, catalog, await answeredQuestionIds(sql));
       await writeMetadata(sql, "keysVersion", catalog.keysVersion);
     }
-    const knownId = await readMetadata(sql, "deviceId");
-    const deviceId = knownId ?? newId();
-    if (!knownId) await writeMetadata(sql, "deviceId", deviceId);
+    const deviceId = metadata.deviceId ?? newId();
+    if (!metadata.deviceId) await writeMetadata(sql, "deviceId", deviceId);
     return { ...parts, deviceId };
   });
 }
