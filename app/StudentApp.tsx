@@ -1,5 +1,5 @@
 import { useQueryClient, useSuspenseQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { FirstRun } from "@/features/onboarding/FirstRun";
 import { useServices } from "@/hooks/services";
 import { createStudentQuery, SettingsContext, StudentProfileContext } from "@/hooks/use-study";
@@ -13,6 +13,7 @@ export function StudentApp() {
   // startApp has cached this query, so it never suspends.
   const { profile, settings } = useSuspenseQuery(createStudentQuery(useServices().study)).data;
   const client = useQueryClient();
+  const isFirstScreenShown = useDeferredValue(true, false);
   // After a deletion, a cached result would show the deleted work until its refetch finished.
   useEffect(() => {
     if (!profile) client.removeQueries({ type: "inactive" });
@@ -29,7 +30,7 @@ export function StudentApp() {
             <FirstRun />
           )}
         </SaveErrorLayout>
-        <BackgroundTasks />
+        {isFirstScreenShown && <BackgroundTasks />}
       </TextScaleContext>
     </SettingsContext>
   );

@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ComponentType } from "react";
@@ -6,6 +7,7 @@ import { useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext, type Adapters } from "@/hooks/services";
 import { darkPalette, lightPalette, PaletteContext } from "@/theme";
+import { fontFiles } from "@/theme/font-files";
 import { DatabaseErrorScreen } from "./ErrorScreens";
 import { startApp } from "./start-app";
 import { StudentApp } from "./StudentApp";
@@ -33,7 +35,8 @@ export function createRoot(adapters: Adapters): ComponentType {
 
   function StartupGate() {
     const { data: services, error, refetch } = useQuery(servicesQuery);
-    const isReady = !!services || !!error;
+    const [areFontsLoaded, fontError] = useFonts(fontFiles);
+    const isReady = (!!services || !!error) && (areFontsLoaded || !!fontError);
     useEffect(() => {
       if (isReady) hideSplashScreen();
     }, [isReady]);

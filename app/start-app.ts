@@ -1,7 +1,5 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { loadAsync as loadFonts } from "expo-font";
 import { createCatalog } from "@/catalog/catalog";
 import { getLocalDay } from "@/device/local-day";
 import { createHomeQuery } from "@/features/home/queries";
@@ -13,7 +11,6 @@ import { passLedgerIn } from "@/storage/pass-ledger";
 import { createSaveKeeper } from "@/study/save-keeper";
 import { openStudy } from "@/study/study";
 import { createSync } from "@/sync/sync";
-import { fontFiles } from "@/theme/font-files";
 
 async function createServices(adapters: Adapters, client: QueryClient): Promise<Services> {
   const { connectToSqlite, content, now, createPassStore, cloud, ...deviceServices } = adapters;
@@ -23,7 +20,7 @@ async function createServices(adapters: Adapters, client: QueryClient): Promise<
     catalog: createCatalog(content),
     clock: { now, dayAt: getLocalDay },
     chance: Math.random,
-    newId: randomUUID,
+    newId: () => randomUUID(),
   });
 
   // With these in the cache, the first render is the finished Home screen.
@@ -40,11 +37,10 @@ async function createServices(adapters: Adapters, client: QueryClient): Promise<
   };
 }
 
-/** Loads everything that the first screen needs, in parallel. */
+/** Loads the data that the first screen needs, in parallel. */
 export async function startApp(adapters: Adapters, client: QueryClient): Promise<Services> {
   const [services] = await Promise.all([
     createServices(adapters, client),
-    loadFonts({ ...fontFiles, ...Ionicons.font }),
     usePreferences.persist.rehydrate(),
   ]);
   return services;

@@ -1,4 +1,3 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { useSyncExternalStore } from "react";
 import { StyleSheet, useColorScheme, View } from "react-native";
@@ -136,7 +135,7 @@ function PreviewPage({ idPrefix }: { idPrefix: string }) {
 export default function ContentGallery() {
   const palette = useColorScheme() === "dark" ? darkPalette : lightPalette;
   const idPrefix = useSyncExternalStore(subscribeToHash, getIdPrefix);
-  const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
   if (fontError) throw fontError;
   if (!areFontsLoaded) return null;
   return (

@@ -13,11 +13,9 @@ import { createLocalPassStore } from "./local-pass-store";
 import { acquireTabLock } from "./tab-lock";
 
 function startApp(): void {
-  const tabLock = acquireTabLock();
-
   registerRootComponent(
     createRoot({
-      connectToSqlite: () => tabLock.then(connectWithDevOptions),
+      connectToSqlite: connectWithDevOptions,
       content: getDevContent(),
       now: getDevTime,
       createPassStore: createLocalPassStore,
@@ -33,6 +31,5 @@ function startApp(): void {
 if (new URLSearchParams(location.search).has("gallery")) {
   registerRootComponent(lazy(() => import("./content-gallery")));
 } else {
-  // V8 parses the whole bundle a second time if a stack trace is captured while its top-level code is on the stack.
-  queueMicrotask(startApp);
+  void acquireTabLock().then(startApp);
 }

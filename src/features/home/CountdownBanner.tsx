@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+import { StyleSheet, View } from "react-native";
 import { LEVEL_FACTS } from "@/catalog/topics";
 import { AppText, Column, GradientBanner, PencilIllustration, Row, Tag } from "@/components/kit";
 import { useStudentProfile } from "@/hooks/use-study";
@@ -5,6 +7,8 @@ import { formatCount } from "@/lib/format-text";
 import { formatFullDay } from "@/lib/format-time";
 import type { PlanCalendar } from "@/rules/plan-calendar";
 import { usePalette } from "@/theme";
+
+const ILLUSTRATION_SIZE = 76;
 
 function getHeadline({ stage, daysLeft }: PlanCalendar): string {
   if (stage === "testDay") return "Test day";
@@ -16,6 +20,8 @@ function getHeadline({ stage, daysLeft }: PlanCalendar): string {
 export function CountdownBanner({ calendar }: { calendar: PlanCalendar }) {
   const { onBanner } = usePalette();
   const { level, testDate } = useStudentProfile();
+  // The illustration is the first use of react-native-svg, so it is left out of the first frame.
+  const hasMounted = useDeferredValue(true, false);
   return (
     <GradientBanner>
       <Row>
@@ -25,7 +31,14 @@ export function CountdownBanner({ calendar }: { calendar: PlanCalendar }) {
           </AppText>
           <AppText color={onBanner}>{testDate ? formatFullDay(testDate) : "No test date yet"}</AppText>
         </Column>
-        <PencilIllustration pose={calendar.stage === "testDay" ? "cheer" : "wave"} size={76} />
+        <View style={styles.illustration}>
+          {hasMounted && (
+            <PencilIllustration
+              pose={calendar.stage === "testDay" ? "cheer" : "wave"}
+              size={ILLUSTRATION_SIZE}
+            />
+          )}
+        </View>
       </Row>
       <Row wrap>
         <Tag tone="banner" icon="school" label={LEVEL_FACTS[level].name} />
@@ -34,3 +47,5 @@ export function CountdownBanner({ calendar }: { calendar: PlanCalendar }) {
     </GradientBanner>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE } });

@@ -1,12 +1,12 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 import type { CloudFolder } from "./cloud-folder";
 import { createDriveRequest, DriveError, type DriveOptions } from "./drive-request";
 
 const FILES = "/drive/v3/files";
 const FILE_FIELDS = "id,name,size";
 
-const driveFile = z.object({ id: z.string(), name: z.string(), size: z.coerce.number().optional() });
-const drivePage = z.object({ files: z.array(driveFile), nextPageToken: z.string().optional() });
+const driveFile = z.object({ id: z.string(), name: z.string(), size: z.optional(z.coerce.number()) });
+const drivePage = z.object({ files: z.array(driveFile), nextPageToken: z.optional(z.string()) });
 type DriveFile = z.infer<typeof driveFile>;
 
 function multipart(name: string, text: string) {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 import type { CloudFolder } from "./cloud-folder";
 
 export interface DriveTokens extends Pick<CloudFolder, "account" | "connect" | "disconnect"> {
