@@ -1,5 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+// Without live bindings, exports are plain properties instead of getters, and default imports can be inlined.
+// test/release/bundles.test.ts checks that no bundled module depends on live bindings.
+process.env.EXPO_UNSTABLE_LIVE_BINDINGS = "false";
+
 /** The configuration that the release and dev entries share. */
 exports.createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);

@@ -3,6 +3,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, test } from "node:test";
+import { evaluateBundle } from "./evaluate-bundle";
+import { findReassignedExports } from "./reassigned-exports";
 import { runExpoTool } from "./run-expo";
 
 const SHARED_ADAPTERS = [
@@ -28,11 +30,17 @@ const PLATFORMS = [
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "quarterpoint-export-"));
 
-function listBundledModules(platform: string): string[] {
+function readBundleFile(platform: string, extension: ".js" | ".map"): string {
   const bundleDirectory = path.join(outputDirectory, "_expo/static/js", platform);
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith(".map"))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), "utf8")).sources);
+  const fileName = readdirSync(bundleDirectory).find((name) => name.endsWith(extension));
+  assert.ok(fileName, `${bundleDirectory} has no ${extension} file.`);
+  return readFileSync(path.join(bundleDirectory, fileName), "utf8");
+}
+
+/** Module paths in definition order. The source map lists the polyfills before the entry module. */
+function listBundledModules(platform: string): string[] {
+  const sources: string[] = JSON.parse(readBundleFile(platform, ".map")).sources;
+  return sources.slice(sources.indexOf("/index.ts"));
 }
 
 // The Hermes compiler in node_modules does not run on Arm Linux, so the bundles are exported as JavaScript.
@@ -76,4 +84,23 @@ for (const { platform, cloudAdapter, excludedPackage } of PLATFORMS) {
       [],
     );
   });
+
+  void test(`every module of the ${platform} bundle evaluates`, () => {
+    // The fetch polyfill tests for an existing fetch, and installs itself because it reads undefined.
+    assert.deepEqual(evaluateBundle(readBundleFile(platform, ".js"), listBundledModules(platform)), [
+      "/node_modules/whatwg-fetch/dist/fetch.umd.js reads fetch before /node_modules/react-native/Libraries/Network/fetch.js assigns it",
+    ]);
+  });
+
+  void test(`the ${platform} bundle reassigns no export that the app uses`, () => {
+    // Only expo-iap's Onside marketplace check assigns installedFromOnside, and the app never calls it.
+    assert.deepEqual(findReassignedExports(readBundleFile(platform, ".js")), ["installedFromOnside"]);
+  });
 }
+
+void test("evaluateBundle reports an export that an import cycle reads before it is assigned", () => {
+  const bundle = `
+    __d((global, require, importDefault, importAll, module, exports) => { exports.first = require(1).second; }, 0, []);
+    __d((global, require, importDefault, importAll, module, exports) => { exports.second = require(0).first; }, 1, []);`;
+  assert.deepEqual(evaluateBundle(bundle, ["a.js", "b.js"]), ["b.js reads first before a.js assigns it"]);
+});
