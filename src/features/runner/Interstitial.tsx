@@ -12,10 +12,12 @@ import {
   Page,
   Panel,
   RaisedButton,
+  Row,
   SECTION_ICONS,
   Icon,
 } from "@/components/kit";
 import { LimitOffer } from "@/components/LimitOffer";
+import { useFontScale } from "@/components/rich-text/use-font-scale";
 import { useAppNavigation } from "@/hooks/navigation";
 import { useCatalog } from "@/hooks/services";
 import { useStudyMutation } from "@/hooks/use-study";
@@ -25,10 +27,13 @@ import type { Shortfall } from "@/study/access";
 import { getAttemptTitle } from "@/study/attempt-view";
 import { sectionTargetOf } from "@/study/own-attempts";
 import { startSection, takeBreak } from "@/study/sections";
-import { usePalette } from "@/theme";
+import { useBreakpoints, usePalette } from "@/theme";
 import { CountdownRing } from "@/components/timer/CountdownRing";
 import { AbandonDialog } from "./AbandonDialog";
 import { useAutoStart } from "./use-auto-start";
+
+/** The window height, divided by the font scale, below which the countdown moves to the footer to stay in view. */
+const MIN_SCALED_HEIGHT_FOR_LARGE_COUNTDOWN = 760;
 
 function SectionTracker({ attempt: { sections, currentSection } }: { attempt: Attempt }) {
   return (
@@ -60,6 +65,8 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
   const navigation = useAppNavigation();
   const catalog = useCatalog();
   const { tones } = usePalette();
+  const hasLargeCountdown =
+    useBreakpoints().height / useFontScale("body") >= MIN_SCALED_HEIGHT_FOR_LARGE_COUNTDOWN;
   const [shortfall, setShortfall] = useState<Shortfall | null>(null);
   const [isAbandoning, setIsAbandoning] = useState(false);
   // The pass may be bought while this screen is covered.
@@ -72,6 +79,9 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
   const next = attempt.sections[attempt.currentSection];
   if (!closed || !next?.section) return null;
   const offersBreak = attempt.kind === "full" && closed === "reading" && attempt.breakEndsAt === null;
+  const countdownRing = countdown && (
+    <CountdownRing large={hasLargeCountdown} label="Starts in" tone={next.section} {...countdown} />
+  );
 
   return (
     <Page
@@ -92,7 +102,10 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
               onPress={() => startBreak(target)}
             />
           )}
-          <RaisedButton label="Start now" onPress={() => startNextSection(target)} />
+          <Row gap="md">
+            {!hasLargeCountdown && !shortfall && countdownRing}
+            <RaisedButton grow label="Start now" onPress={() => startNextSection(target)} />
+          </Row>
         </DoubleTapGuard>
       }
     >
@@ -126,9 +139,8 @@ export function Interstitial({ attempt }: { attempt: Attempt }) {
               )}
             </AppText>
           </Column>
-          {countdown ? (
-            <CountdownRing large label="Starts in" tone={next.section} {...countdown} />
-          ) : (
+          {hasLargeCountdown && countdownRing}
+          {!countdown && (
             <AppText type="label" center>
               The clock waits until you start.
             </AppText>
