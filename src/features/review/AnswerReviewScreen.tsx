@@ -43,14 +43,15 @@ export function AnswerReviewScreen({ navigation, route }: RouteProps<"Review">) 
   const { height } = useBreakpoints();
   const query = useResults(route.params.attemptId);
   const [filter, setFilter] = useState<FilterName>("All");
-  const [selectedId, setSelectedId] = useState(route.params.responseId);
+  // Route params are restored after a restart.
+  const selectResponse = (responseId?: string) => navigation.setParams({ responseId });
   if (!query.data) return <QueryFallbackPage query={query} onBack={navigation.goBack} />;
 
   const { attempt, responses } = query.data;
   const filtered = responses.filter(FILTERS[filter]);
   const index = Math.max(
     0,
-    filtered.findIndex((response) => response.id === selectedId),
+    filtered.findIndex((response) => response.id === route.params.responseId),
   );
   const [previous, current, next] = [filtered[index - 1], filtered[index], filtered[index + 1]];
   const options = (Object.keys(FILTERS) as FilterName[]).map((name) => ({
@@ -72,13 +73,13 @@ export function AnswerReviewScreen({ navigation, route }: RouteProps<"Review">) 
             grow
             label="Previous"
             disabled={!previous}
-            onPress={() => setSelectedId(previous?.id)}
+            onPress={() => selectResponse(previous?.id)}
           />
           <RaisedButton
             compact
             grow
             label={next ? "Next" : "Done"}
-            onPress={next ? () => setSelectedId(next.id) : navigation.goBack}
+            onPress={next ? () => selectResponse(next.id) : navigation.goBack}
           />
         </Row>
       }
@@ -89,7 +90,7 @@ export function AnswerReviewScreen({ navigation, route }: RouteProps<"Review">) 
       {current ? (
         <>
           {height >= MIN_HEIGHT_FOR_NUMBER_STRIP && (
-            <QuestionNumberStrip responses={filtered} currentIndex={index} onSelect={setSelectedId} />
+            <QuestionNumberStrip responses={filtered} currentIndex={index} onSelect={selectResponse} />
           )}
           <PastAnswer response={current} heading={formatHeading(attempt, current)} />
         </>
