@@ -1,7 +1,14 @@
 import type { Locator } from "@playwright/test";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@/rules/calendar";
 import { repeatOutcome, type AppDriver } from "./support/app-driver";
-import { exitRunner, jumpToQuestion, launchFullTest, launchMiniTest, restartApp } from "./support/attempts";
+import {
+  exitRunner,
+  finishMiniTest,
+  jumpToQuestion,
+  launchFullTest,
+  launchMiniTest,
+  restartApp,
+} from "./support/attempts";
 import { fixClockAt, returnFromBackgroundAt, returnFromBackgroundOn } from "./support/clock";
 import { expect, test } from "./support/fixtures";
 import { readScrollOffset } from "./support/layout";
@@ -252,4 +259,45 @@ test("runner: a passage keeps its scroll position until the next passage", async
 
   await jumpToQuestion(app, 40);
   await expect.poll(() => readScrollOffset(app, "Passage")).toBe(0);
+});
+
+test("runner: the Tab key skips the questions that are mounted off screen", async ({ app, page }) => {
+  await launchMiniTest(app);
+  await app.tapButton("Next");
+  await expect(page.getByText("Question 3 of 3")).toBeAttached();
+  await page.getByRole("checkbox", { name: "Rule out E" }).focus();
+  await page.keyboard.press("Tab");
+
+  await expect(app.getButton("Close scratch pad")).toBeFocused();
+});
+
+test("runner: only the current question is on screen", async ({ app, page }) => {
+  await launchMiniTest(app);
+  await app.tapButton("Next");
+  await expect(page.getByText("Question 3 of 3")).toBeAttached();
+
+  await expect(page.getByText("Question 1 of 3")).not.toBeInViewport();
+  await expect(page.getByText("Question 2 of 3")).toBeInViewport();
+  await expect(page.getByText("Question 3 of 3")).not.toBeInViewport();
+});
+
+test("runner: the countdown between sections is in view on a phone in landscape", async ({ app, page }) => {
+  await launchMiniTest(app);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.endSection();
+  await expect(app.getButton("Start now")).toBeVisible();
+
+  await expect(page.getByRole("timer")).toBeInViewport({ ratio: 1 });
+});
+
+test("review: a restart reopens the question that was being reviewed", async ({ app }) => {
+  await launchMiniTest(app);
+  await app.endSection();
+  await finishMiniTest(app);
+  await app.tapButton("Review answers");
+  await app.tapButton("Next");
+  await expect(app.getHeading("1. Quantitative · Question 2")).toBeVisible();
+  await restartApp(app);
+
+  await expect(app.getHeading("1. Quantitative · Question 2")).toBeVisible();
 });

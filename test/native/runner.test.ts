@@ -1,7 +1,7 @@
 import notifee, { AuthorizationStatus, type TimestampTrigger } from "@notifee/react-native";
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { MINUTE_MS, SECOND_MS } from "@/rules/calendar";
 import {
   advanceClock,
@@ -101,3 +101,39 @@ if (Platform.OS === "android") {
     });
   });
 }
+
+describe("adjacent questions", () => {
+  const listMountedHeadings = () =>
+    screen
+      .getAllByText(/^Question \d+ of \d+$/, { includeHiddenElements: true })
+      .map((text) => text.props.children);
+
+  test("a test mounts the previous and next questions, and no others", async () => {
+    await startFullTest();
+    await pressButton("Next");
+    await pressButton("Next");
+    expect(listMountedHeadings()).toEqual(["Question 2 of 25", "Question 3 of 25", "Question 4 of 25"]);
+  });
+
+  test("a screen reader reaches only the current question's choices", async () => {
+    await startFullTest();
+    await pressButton("Next");
+    expect(screen.getAllByRole("radio", { name: /^[A-E],/ })).toHaveLength(5);
+  });
+
+  test("a screen reader announces the new question once after Next", async () => {
+    await startFullTest();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await pressButton("Next");
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      ["Question 2 of 25"],
+    ]);
+  });
+
+  test("a drill mounts only the question that was admitted", async () => {
+    await launchAsNewStudent();
+    await openBriefing("Fractions 1");
+    await pressButton("Start drill");
+    expect(listMountedHeadings()).toEqual([expect.stringMatching(/^Question 1 of/)]);
+  });
+});

@@ -3,44 +3,62 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useCatalog } from "@/hooks/services";
 import { space, usePalette } from "@/theme";
 import { AppText, Icon } from "../kit";
+import { Pager, usePageTabIndex } from "../Pager";
 import { PassageText } from "../rich-text/PassageText";
 import { useHighlights } from "./use-highlights";
 
-/** Left of the question on a tablet, above it on a phone. Key it by passage, so it keeps its scroll between questions. */
-export const PassagePane = memo(function PassagePane({
+const PassagePage = memo(function PassagePage({
   attemptId,
   passageId,
-  isSideBySide,
 }: {
   attemptId: string;
   passageId: string;
-  isSideBySide: boolean;
 }) {
   const passage = useCatalog().passage(passageId);
   const { highlightedIndexes, toggleHighlight } = useHighlights(attemptId, passageId);
+  return (
+    <ScrollView tabIndex={usePageTabIndex()} persistentScrollbar contentContainerStyle={styles.text}>
+      {passage && (
+        <PassageText {...passage} highlightedIndexes={highlightedIndexes} onPressSegment={toggleHighlight} />
+      )}
+      <AppText type="caption" soft center>
+        Tap a sentence to highlight it.
+      </AppText>
+    </ScrollView>
+  );
+});
+
+interface PassagePaneProps {
+  attemptId: string;
+  passageId: string;
+  nextPassageId?: string | null;
+  isSideBySide: boolean;
+}
+
+/** Left of the question on a tablet, above it on a phone. A passage keeps its scroll offset between its questions. */
+export const PassagePane = memo(function PassagePane({
+  attemptId,
+  passageId,
+  nextPassageId,
+  isSideBySide,
+}: PassagePaneProps) {
   const { panel, line, tones } = usePalette();
-  const [expanded, setExpanded] = useState(false);
+  const [expandedPassageId, setExpandedPassageId] = useState<string | null>(null);
+  const expanded = expandedPassageId === passageId;
   const size = isSideBySide ? styles.beside : expanded ? styles.expanded : styles.above;
   return (
     <View role="region" aria-label="Passage" style={[size, { backgroundColor: panel, borderColor: line }]}>
-      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.text}>
-        {passage && (
-          <PassageText
-            {...passage}
-            highlightedIndexes={highlightedIndexes}
-            onPressSegment={toggleHighlight}
-          />
-        )}
-        <AppText type="caption" soft center>
-          Tap a sentence to highlight it.
-        </AppText>
-      </ScrollView>
+      <Pager
+        currentKey={passageId}
+        nextKey={nextPassageId}
+        renderPage={(id) => <PassagePage attemptId={attemptId} passageId={id} />}
+      />
       {!isSideBySide && (
         <Pressable
           role="button"
           aria-expanded={expanded}
           hitSlop={{ top: 12 }}
-          onPress={() => setExpanded(!expanded)}
+          onPress={() => setExpandedPassageId(expanded ? null : passageId)}
           style={({ pressed }) => [styles.handle, { backgroundColor: pressed ? line : tones.reading.wash }]}
         >
           <AppText type="caption" color={tones.reading.text}>

@@ -5,6 +5,7 @@ import type { Response } from "@/storage/schema";
 import { IllustratedMessage, RaisedButton } from "../kit";
 import { useTwoColumnExplanation, useScrollReset } from "./pane-hooks";
 import { QuestionPanes } from "./QuestionPanes";
+import { QuestionScrollView } from "./QuestionScrollView";
 import { WorkedAnswer } from "./WorkedAnswer";
 
 interface PastAnswerProps {
@@ -34,16 +35,22 @@ export function PastAnswer({ response, heading, reservedWidth, children }: PastA
       reservedWidth={reservedWidth}
       attemptId={response.attemptId}
       passageId={question.passageId}
-      scrollRef={scrollRef}
     >
-      <WorkedAnswer question={question} response={response} heading={heading} hasTwoColumns={hasTwoColumns} />
-      {children}
-      <RaisedButton
-        secondary
-        icon="refresh"
-        label="Redo this question"
-        onPress={() => redoQuestions([question.id])}
-      />
+      <QuestionScrollView ref={scrollRef}>
+        <WorkedAnswer
+          question={question}
+          response={response}
+          heading={heading}
+          hasTwoColumns={hasTwoColumns}
+        />
+        {children}
+        <RaisedButton
+          secondary
+          icon="refresh"
+          label="Redo this question"
+          onPress={() => redoQuestions([question.id])}
+        />
+      </QuestionScrollView>
     </QuestionPanes>
   );
 }

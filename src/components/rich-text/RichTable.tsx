@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { Span } from "@/catalog/rich-text";
+import { usePageTabIndex } from "@/components/Pager";
 import { corner, space, typeScale, usePalette } from "@/theme";
 import { SpanLine } from "./SpanLine";
 import { columnWidths, isTextColumn } from "./table-columns";
@@ -35,7 +36,7 @@ export function RichTable({ rows }: { rows: Span[][][] }) {
       <ScrollView
         horizontal
         bounces={false}
-        tabIndex={0}
+        tabIndex={usePageTabIndex()}
         contentContainerStyle={[styles.scroller, { width: leastWidth }]}
       >
         <View role="table" style={styles.table}>

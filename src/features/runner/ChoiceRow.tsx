@@ -1,72 +1,28 @@
-import { memo, useCallback, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import type { Span } from "@/catalog/rich-text";
 import { spokenSpans } from "@/catalog/spoken";
 import { Icon } from "@/components/kit";
+import { usePageTabIndex } from "@/components/Pager";
 import { ChoiceContent, getChoiceStyle } from "@/components/question/ChoiceContent";
 import { SpanLine } from "@/components/rich-text/SpanLine";
 import { playChoiceHaptic } from "@/device/haptics";
 import { CHOICE_LETTERS } from "@/rules/exam";
 import { usePalette } from "@/theme";
-import { PrerenderedContent } from "./PrerenderedContent";
-import { useMarks, useRunnerSession, useRunnerState } from "./runner-session";
+import { useMarks, useRunnerSession } from "./runner-session";
 
-interface ChoiceProps {
+const RuleOutToggle = memo(function RuleOutToggle({
+  index,
+  isRuledOut,
+}: {
   index: number;
-  isChosen: boolean;
   isRuledOut: boolean;
-}
-
-const ChoiceText = memo(function ChoiceText({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
-  const { inkFaint } = usePalette();
-  return (
-    <PrerenderedContent
-      renderContent={({ choices }) => (
-        <SpanLine
-          spans={choices[index] ?? []}
-          struck={isRuledOut}
-          color={isRuledOut ? inkFaint : undefined}
-        />
-      )}
-    />
-  );
-});
-
-/** Memoized so that a new question renders only the text, not the letter and the views around it. */
-const LetteredChoice = memo(function LetteredChoice({ index, isChosen, isRuledOut }: ChoiceProps) {
-  return (
-    <ChoiceContent index={index} tone={isChosen ? "brand" : undefined}>
-      <ChoiceText index={index} isRuledOut={isRuledOut} />
-    </ChoiceContent>
-  );
-});
-
-function ChoiceButton(props: ChoiceProps) {
-  const { index, isChosen, isRuledOut } = props;
-  const session = useRunnerSession();
-  const spans = useRunnerState((state) => state.question.choices[index]);
-  const spokenText = useMemo(() => spokenSpans(spans ?? []), [spans]);
-  const chooseAnswer = useCallback(() => {
-    session.markQuestion({ type: "choose", choice: index });
-    playChoiceHaptic();
-  }, [session, index]);
-  return (
-    <Pressable
-      role="radio"
-      aria-label={`${CHOICE_LETTERS[index]}, ${spokenText}${isRuledOut ? ", ruled out" : ""}`}
-      aria-checked={isChosen}
-      onPress={chooseAnswer}
-      style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
-    >
-      <LetteredChoice {...props} />
-    </Pressable>
-  );
-}
-
-const RuleOutToggle = memo(function RuleOutToggle({ index, isRuledOut }: Omit<ChoiceProps, "isChosen">) {
+}) {
   const session = useRunnerSession();
   return (
     <Pressable
       role="checkbox"
+      tabIndex={usePageTabIndex()}
       aria-label={`Rule out ${CHOICE_LETTERS[index]}`}
       aria-checked={isRuledOut}
       onPress={() => session.markQuestion({ type: "toggleRuleOut", choice: index })}
@@ -77,10 +33,16 @@ const RuleOutToggle = memo(function RuleOutToggle({ index, isRuledOut }: Omit<Ch
   );
 });
 
-export function ChoiceRow({ index }: { index: number }) {
+export function ChoiceRow({ position, index, spans }: { position: number; index: number; spans: Span[] }) {
+  const session = useRunnerSession();
   const palette = usePalette();
-  const isChosen = useMarks((marks) => marks.choice === index);
-  const isRuledOut = useMarks((marks) => marks.eliminated.includes(index));
+  const isChosen = useMarks(position, (marks) => marks.choice === index);
+  const isRuledOut = useMarks(position, (marks) => marks.eliminated.includes(index));
+  const spokenText = useMemo(() => spokenSpans(spans), [spans]);
+  function chooseAnswer() {
+    session.markQuestion({ type: "choose", choice: index });
+    playChoiceHaptic();
+  }
   return (
     <View
       style={[
@@ -88,7 +50,18 @@ export function ChoiceRow({ index }: { index: number }) {
         isRuledOut && { backgroundColor: palette.page, borderColor: palette.line },
       ]}
     >
-      <ChoiceButton index={index} isChosen={isChosen} isRuledOut={isRuledOut} />
+      <Pressable
+        role="radio"
+        tabIndex={usePageTabIndex()}
+        aria-label={`${CHOICE_LETTERS[index]}, ${spokenText}${isRuledOut ? ", ruled out" : ""}`}
+        aria-checked={isChosen}
+        onPress={chooseAnswer}
+        style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
+      >
+        <ChoiceContent index={index} tone={isChosen ? "brand" : undefined}>
+          <SpanLine spans={spans} struck={isRuledOut} color={isRuledOut ? palette.inkFaint : undefined} />
+        </ChoiceContent>
+      </Pressable>
       <RuleOutToggle index={index} isRuledOut={isRuledOut} />
     </View>
   );

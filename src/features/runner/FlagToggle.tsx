@@ -1,13 +1,13 @@
-import { memo } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { Tag } from "@/components/kit";
+import { usePageTabIndex } from "@/components/Pager";
 import { TOUCH_TARGET } from "@/theme";
 import { playFlagHaptic } from "@/device/haptics";
 import { useMarks, useRunnerSession } from "./runner-session";
 
-export const FlagToggle = memo(function FlagToggle() {
+export function FlagToggle({ position }: { position: number }) {
   const session = useRunnerSession();
-  const flagged = useMarks((marks) => marks.flagged);
+  const flagged = useMarks(position, (marks) => marks.flagged);
   function toggleFlag() {
     session.markQuestion({ type: "toggleFlag" });
     playFlagHaptic();
@@ -15,6 +15,7 @@ export const FlagToggle = memo(function FlagToggle() {
   return (
     <Pressable
       role="checkbox"
+      tabIndex={usePageTabIndex()}
       aria-label="Flag"
       aria-checked={flagged}
       onPress={toggleFlag}
@@ -23,7 +24,7 @@ export const FlagToggle = memo(function FlagToggle() {
       {flagged ? <Tag label="Flagged" icon="flag" tone="notice" /> : <Tag label="Flag" icon="flag-outline" />}
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, justifyContent: "center" },

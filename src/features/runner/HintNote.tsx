@@ -1,17 +1,21 @@
 import { StyleSheet } from "react-native";
+import { isFirstOfPassage } from "@/catalog/catalog";
+import type { Question } from "@/catalog/types";
 import { AppText, Icon, Row, useAnnouncement } from "@/components/kit";
+import { useIsActivePage } from "@/components/Pager";
+import { useCatalog } from "@/hooks/services";
 import { useClockValue } from "@/hooks/use-clock";
 import { SECOND_MS } from "@/rules/calendar";
 import { guessWorth, hintFor } from "@/rules/coaching";
 import { corner, space, usePalette } from "@/theme";
-import { useMarks, useRunnerSession, useRunnerState } from "./runner-session";
+import { useMarks, useRunnerSession } from "./runner-session";
 
-export function HintNote() {
+export function HintNote({ question, position }: { question: Question; position: number }) {
   const session = useRunnerSession();
   const { wash, text: color } = usePalette().tones.notice;
-  const startsPassage = useRunnerState((state) => state.startsPassage);
-  const marks = useMarks((current) => current);
-  const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now)), SECOND_MS);
+  const startsPassage = isFirstOfPassage(useCatalog(), question, session.questionIds[position - 1]);
+  const marks = useMarks(position, (current) => current);
+  const hint = useClockValue((now) => hintFor(marks, session.getViewedMs(now, position)), SECOND_MS);
   const skipText = startsPassage
     ? "Done reading and still stuck? It’s fine to skip."
     : "It’s fine to skip. A blank saves time.";
@@ -19,7 +23,7 @@ export function HintNote() {
     hint === "guess"
       ? `Worth a guess: +${guessWorth(marks.eliminated.length).toFixed(2)} points on average`
       : skipText;
-  useAnnouncement(hint ? message : null);
+  useAnnouncement(useIsActivePage() && hint ? message : null);
   if (!hint) return null;
   return (
     <Row role="alert" style={[styles.hint, { backgroundColor: wash }]}>

@@ -1,46 +1,38 @@
 import { StyleSheet } from "react-native";
-import { AppText, Column, Row, Tag, useAnnouncement } from "@/components/kit";
+import type { Question } from "@/catalog/types";
+import { AppText, Column, Row, Tag } from "@/components/kit";
 import { Stem } from "@/components/question/Stem";
-import { formatQuestionNumber } from "@/components/ResumeCard";
 import { HARDEST } from "@/rules/adaptive";
-import { CHOICE_LETTERS } from "@/rules/exam";
 import { space } from "@/theme";
 import { ChoiceRow } from "./ChoiceRow";
 import { FlagToggle } from "./FlagToggle";
-import { PrerenderedContent } from "./PrerenderedContent";
-import { useRunnerSession, useRunnerState } from "./runner-session";
+import { useRunnerSession } from "./runner-session";
 
-function QuestionHeading() {
-  const { attempt } = useRunnerSession();
-  const position = useRunnerState((state) => state.position);
-  const heading = formatQuestionNumber(attempt, position);
-  useAnnouncement(heading);
-  return (
-    <AppText type="label" role="heading" soft style={styles.heading}>
-      {heading}
-    </AppText>
-  );
+interface OpenQuestionProps {
+  question: Question;
+  position: number;
+  heading: string;
+  isRedo: boolean;
 }
 
-function DifficultyTag() {
-  const { difficulty, section } = useRunnerState((state) => state.question);
-  return <Tag label={`Difficulty ${difficulty} of ${HARDEST}`} tone={section} />;
-}
-
-export function OpenQuestion({ isRedo }: { isRedo: boolean }) {
+export function OpenQuestion({ question, position, heading, isRedo }: OpenQuestionProps) {
   const { kind } = useRunnerSession().attempt;
   return (
     <>
       <Row style={styles.top}>
-        <QuestionHeading />
+        <AppText type="label" role="heading" soft style={styles.heading}>
+          {heading}
+        </AppText>
         {isRedo && <Tag label="Redo" icon="refresh" />}
-        {kind === "adaptive" && <DifficultyTag />}
-        <FlagToggle />
+        {kind === "adaptive" && (
+          <Tag label={`Difficulty ${question.difficulty} of ${HARDEST}`} tone={question.section} />
+        )}
+        <FlagToggle position={position} />
       </Row>
-      <PrerenderedContent renderContent={(question) => <Stem question={question} />} />
+      <Stem question={question} />
       <Column gap="sm" role="radiogroup" aria-label="Answer choices">
-        {CHOICE_LETTERS.map((letter, index) => (
-          <ChoiceRow key={letter} index={index} />
+        {question.choices.map((spans, index) => (
+          <ChoiceRow key={index} position={position} index={index} spans={spans} />
         ))}
       </Column>
     </>

@@ -26,7 +26,7 @@ function AnswerResult({ response }: { response: Response }) {
 
 export function PracticeFooter({ checkedResponse, onNext }: { checkedResponse?: Response; onNext(): void }) {
   const session = useRunnerSession();
-  const hasChoice = useMarks((marks) => marks.choice !== null);
+  const hasChoice = useMarks(session.attempt.position, (marks) => marks.choice !== null);
   const isLast =
     session.attempt.kind !== "adaptive" && session.attempt.position === session.questionIds.length - 1;
   function leaveBlank() {

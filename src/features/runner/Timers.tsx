@@ -32,10 +32,8 @@ export function SectionTimer({
 export function ElapsedTime({ suggestedMinutes }: { suggestedMinutes: number }) {
   const session = useRunnerSession();
   const seconds = useClockValue((now) => {
-    const { drafts, position } = session.store.getState();
-    const elapsedMs = sumOf(Object.values(drafts), (draft) =>
-      draft.position === position ? session.getViewedMs(now) : draft.viewedMs,
-    );
+    const drafts = Object.values(session.store.getState().drafts);
+    const elapsedMs = sumOf(drafts, (draft) => session.getViewedMs(now, draft.position));
     return Math.floor(elapsedMs / SECOND_MS);
   });
   return (

@@ -1,7 +1,6 @@
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
-import { isFirstOfPassage } from "@/catalog/catalog";
 import type { Question } from "@/catalog/types";
 import type { ScratchPadHandle } from "@/components/scratch-pad/ScratchPad";
 import type { Services } from "@/hooks/services";
@@ -24,10 +23,7 @@ import { closeSection } from "@/study/sections";
 interface RunnerState {
   position: number;
   question: Question;
-  /** Unset in practice, where a question is charged to the allowance only when it is shown. */
-  nextQuestion: Question | undefined;
-  /** The question is the first of its passage. */
-  startsPassage: boolean;
+  nextPassageId: string | null;
   /** Keyed by position. Holds each question that has been displayed and is still open. */
   drafts: Record<number, Draft>;
 }
@@ -41,16 +37,23 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
   const questionIds = currentQuestionIds(attempt);
   const deadline = currentDeadline(attempt) ?? Infinity;
 
-  function getQuestionState(position: number) {
+  function loadQuestion(position: number): Question {
     const question = study.catalog.question(questionIds[position] ?? "");
     if (!question) throw new Error(`questionId "${questionIds[position]}" is not in the catalog.`);
+    return question;
+  }
+
+  /** Null outside the section, and always in practice, where a question must be admitted before it is rendered. */
+  function getAdjacentPosition(position: number, offset: -1 | 1): number | null {
+    return !checksEachQuestion(attempt.kind) && questionIds[position + offset] ? position + offset : null;
+  }
+
+  function getQuestionState(position: number) {
+    const nextQuestionId = questionIds[getAdjacentPosition(position, 1) ?? position] ?? "";
     return {
       position,
-      question,
-      nextQuestion: checksEachQuestion(attempt.kind)
-        ? undefined
-        : study.catalog.question(questionIds[position + 1] ?? ""),
-      startsPassage: isFirstOfPassage(study.catalog, question, questionIds[position - 1]),
+      question: loadQuestion(position),
+      nextPassageId: study.catalog.facts(nextQuestionId)?.passageId ?? null,
     };
   }
 
@@ -66,17 +69,17 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
 
   const isOpen = (now: number) => !isClosed && isInTime(now, deadline);
   const getPosition = () => store.getState().position;
-  const getCurrentDraft = () => store.getState().drafts[getPosition()];
 
-  /** Total foreground time on the current question. */
-  function getViewedMs(now: number): number {
-    const currentVisitMs = visibleSince === null ? 0 : Math.max(0, Math.min(now, deadline) - visibleSince);
-    return (getCurrentDraft()?.viewedMs ?? 0) + currentVisitMs;
+  /** Total foreground time on the question at `position`. */
+  function getViewedMs(now: number, position = getPosition()): number {
+    const savedMs = store.getState().drafts[position]?.viewedMs ?? 0;
+    if (position !== getPosition() || visibleSince === null) return savedMs;
+    return savedMs + Math.max(0, Math.min(now, deadline) - visibleSince);
   }
 
   /** Moves the elapsed time into a copy of the current draft. Empty when the question is already checked. */
   function takeTimedDrafts(now: number): Draft[] {
-    const draft = getCurrentDraft();
+    const draft = store.getState().drafts[getPosition()];
     const timedDrafts = draft ? [{ ...draft, viewedMs: Math.round(getViewedMs(now)) }] : [];
     if (visibleSince !== null) visibleSince = now;
     return timedDrafts;
@@ -115,7 +118,9 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
     attempt,
     questionIds,
     store,
+    loadQuestion,
     getPosition,
+    getAdjacentPosition,
     getViewedMs,
     goToQuestion,
     flushDrafts,
@@ -156,5 +161,5 @@ export function useRunnerSession(): RunnerSession {
 export const useRunnerState = <Value>(select: (state: RunnerState) => Value): Value =>
   useStore(useRunnerSession().store, select);
 
-export const useMarks = <Value>(select: (marks: Marks) => Value): Value =>
-  useRunnerState((state) => select(state.drafts[state.position] ?? UNMARKED));
+export const useMarks = <Value>(position: number, select: (marks: Marks) => Value): Value =>
+  useRunnerState((state) => select(state.drafts[position] ?? UNMARKED));

@@ -62,5 +62,10 @@ export function findClippedText(root: Locator): Promise<string[]> {
   });
 }
 
+/** The scroll view of the region's current page is its first focusable element. */
 export const readScrollOffset = ({ page }: AppDriver, regionName: string) =>
-  page.getByRole("region", { name: regionName }).evaluate((region) => region.firstElementChild?.scrollTop);
+  page
+    .getByRole("region", { name: regionName })
+    .locator('[tabindex="0"]:not([aria-hidden="true"] *)')
+    .first()
+    .evaluate((scrollView) => scrollView.scrollTop);

@@ -44,7 +44,7 @@ export class RandomSectionDriver {
     await expect(this.getFlag()).toBeChecked({ checked: flagged });
     for (const [index, letter] of CHOICE_LETTERS.entries()) {
       await expect(app.getChoices().nth(index)).toBeChecked({ checked: index === choice });
-      await expect(app.page.getByLabel(`Rule out ${letter}`)).toBeChecked({
+      await expect(app.page.getByRole("checkbox", { name: `Rule out ${letter}` })).toBeChecked({
         checked: eliminated.includes(index),
       });
     }
