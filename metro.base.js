@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
 // Without live bindings, exports are plain properties instead of getters, and default imports can be inlined.
-// test/release/bundles.test.ts checks that no bundled module depends on live bindings.
+// test/release/bundles.test.ts finds the import cycles and reassigned exports that this would break.
 process.env.EXPO_UNSTABLE_LIVE_BINDINGS = "false";
 
 /** The configuration that the release and dev entries share. */

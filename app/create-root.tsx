@@ -36,6 +36,7 @@ export function createRoot(adapters: Adapters): ComponentType {
   function StartupGate() {
     const { data: services, error, refetch } = useQuery(servicesQuery);
     const [areFontsLoaded, fontError] = useFonts(fontFiles);
+    // After a font error the app opens in the system font, so that saved work stays reachable.
     const isReady = (!!services || !!error) && (areFontsLoaded || !!fontError);
     useEffect(() => {
       if (isReady) hideSplashScreen();

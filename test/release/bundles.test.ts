@@ -85,10 +85,16 @@ for (const { platform, cloudAdapter, excludedPackage } of PLATFORMS) {
     );
   });
 
-  void test(`every module of the ${platform} bundle evaluates`, () => {
-    // The fetch polyfill tests for an existing fetch, and installs itself because it reads undefined.
-    assert.deepEqual(evaluateBundle(readBundleFile(platform, ".js"), listBundledModules(platform)), [
-      "/node_modules/whatwg-fetch/dist/fetch.umd.js reads fetch before /node_modules/react-native/Libraries/Network/fetch.js assigns it",
+  void test(`no module of the ${platform} bundle throws when it is evaluated`, () => {
+    const { errors } = evaluateBundle(readBundleFile(platform, ".js"), listBundledModules(platform));
+    assert.deepEqual(errors, []);
+  });
+
+  void test(`in the ${platform} bundle, only the fetch polyfill reads an export before it is assigned`, () => {
+    const { unassignedReads } = evaluateBundle(readBundleFile(platform, ".js"), listBundledModules(platform));
+    // The polyfill tests for an existing fetch, and installs itself because it reads undefined.
+    assert.deepEqual(unassignedReads, [
+      { path: "/node_modules/whatwg-fetch/dist/fetch.umd.js", exportName: "fetch" },
     ]);
   });
 
@@ -102,5 +108,7 @@ void test("evaluateBundle reports an export that an import cycle reads before it
   const bundle = `
     __d((global, require, importDefault, importAll, module, exports) => { exports.first = require(1).second; }, 0, []);
     __d((global, require, importDefault, importAll, module, exports) => { exports.second = require(0).first; }, 1, []);`;
-  assert.deepEqual(evaluateBundle(bundle, ["a.js", "b.js"]), ["b.js reads first before a.js assigns it"]);
+  assert.deepEqual(evaluateBundle(bundle, ["a.js", "b.js"]).unassignedReads, [
+    { path: "b.js", exportName: "first" },
+  ]);
 });

@@ -41,19 +41,20 @@ const NATIVE_GLOBAL_NAMES = [
 ];
 
 /**
- * Evaluates every module of a Metro bundle, with native code stubbed. Returns a message for each module that throws,
- * and for each export that an import cycle reads before it is assigned. `modulePaths` is in definition order.
+ * Evaluates every module of a Metro bundle, with native code stubbed. Returns the errors that modules throw, and
+ * the exports that an import cycle reads before they are assigned. `modulePaths` is in definition order.
  */
-export function evaluateBundle(bundle: string, modulePaths: string[]): string[] {
+export function evaluateBundle(bundle: string, modulePaths: string[]) {
   const modules = new Map<number, BundledModule>();
   const evaluationStack: BundledModule[] = [];
-  const failures: string[] = [];
+  const errors: string[] = [];
+  const unassignedReads: { path: string | undefined; exportName: string }[] = [];
 
-  const watchExports = (exports: Exports, { path }: BundledModule) =>
+  const watchExports = (exports: Exports) =>
     new Proxy(exports, {
       get(_target, key) {
         if (exports[key] === undefined)
-          failures.push(`${evaluationStack.at(-1)?.path} reads ${String(key)} before ${path} assigns it`);
+          unassignedReads.push({ path: evaluationStack.at(-1)?.path, exportName: String(key) });
         return exports[key];
       },
     });
@@ -63,7 +64,7 @@ export function evaluateBundle(bundle: string, modulePaths: string[]): string[] 
     if (!module) throw new Error(`Module id ${id} is not in the bundle.`);
     if (module.instance) {
       const { exports } = module.instance;
-      return evaluationStack.includes(module) ? watchExports(exports, module) : exports;
+      return evaluationStack.includes(module) ? watchExports(exports) : exports;
     }
     const instance = { exports: {} };
     module.instance = instance;
@@ -79,7 +80,7 @@ export function evaluateBundle(bundle: string, modulePaths: string[]): string[] 
         module.dependencyIds,
       );
     } catch (error) {
-      failures.push(`${module.path} throws ${String(error)}`);
+      errors.push(`${module.path}: ${String(error)}`);
     }
     evaluationStack.pop();
     return instance.exports;
@@ -107,5 +108,5 @@ export function evaluateBundle(bundle: string, modulePaths: string[]): string[] 
   // A lazy global such as fetch must be loaded through its getter, as it is in the app.
   for (const name of Object.getOwnPropertyNames(globalObject)) Reflect.get(globalObject, name);
   for (const id of modules.keys()) requireModule(id);
-  return failures;
+  return { errors, unassignedReads };
 }
