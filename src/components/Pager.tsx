@@ -1,16 +1,16 @@
 import { createContext, useContext, useDeferredValue, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-
-/** In points. Larger than any window's width. */
-const OFF_SCREEN_OFFSET = 10_000;
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 const IsActivePageContext = createContext(true);
 
 /** False in a page that a Pager keeps off screen. It changes in a deferred render, just after the page does. */
 export const useIsActivePage = (): boolean => useContext(IsActivePageContext);
 
-/** The `tabIndex` for a focusable view, which keeps keyboard focus out of off-screen pages. */
-export const usePageTabIndex = (): 0 | -1 => (useIsActivePage() ? 0 : -1);
+/** Props that keep keyboard focus off a control in an off-screen page. Android's focus follows `accessible`. */
+export function usePageFocusProps() {
+  const isActivePage = useIsActivePage();
+  return { accessible: isActivePage, tabIndex: isActivePage ? 0 : -1 } as const;
+}
 
 interface PagerProps<Key> {
   currentKey: Key;
@@ -30,8 +30,13 @@ export function Pager<Key extends string | number>({
   nextKey = null,
   renderPage,
 }: PagerProps<Key>) {
-  const activeKey = useDeferredValue(currentKey);
-  const deferredKeys = [useDeferredValue(previousKey, null), activeKey, useDeferredValue(nextKey, null)];
+  const windowWidth = useWindowDimensions().width;
+  const deferredCurrentKey = useDeferredValue(currentKey);
+  const deferredKeys = [
+    useDeferredValue(previousKey, null),
+    deferredCurrentKey,
+    useDeferredValue(nextKey, null),
+  ];
   const mountedKeys = [...new Set([...deferredKeys, currentKey])].filter((key) => key !== null);
   return (
     <View style={styles.pager}>
@@ -40,9 +45,12 @@ export function Pager<Key extends string | number>({
           key={key}
           collapsable={false}
           aria-hidden={key !== currentKey}
-          style={[StyleSheet.absoluteFill, key === currentKey ? styles.onScreen : styles.offScreen]}
+          style={[
+            StyleSheet.absoluteFill,
+            { transform: [{ translateX: key === currentKey ? 0 : -windowWidth }] },
+          ]}
         >
-          <IsActivePageContext value={key === activeKey}>{renderPage(key)}</IsActivePageContext>
+          <IsActivePageContext value={key === deferredCurrentKey}>{renderPage(key)}</IsActivePageContext>
         </View>
       ))}
     </View>
@@ -51,6 +59,4 @@ export function Pager<Key extends string | number>({
 
 const styles = StyleSheet.create({
   pager: { flex: 1, overflow: "hidden" },
-  onScreen: { transform: [{ translateX: 0 }] },
-  offScreen: { transform: [{ translateX: -OFF_SCREEN_OFFSET }] },
 });

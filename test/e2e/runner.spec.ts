@@ -281,6 +281,18 @@ test("runner: only the current question is on screen", async ({ app, page }) => 
   await expect(page.getByText("Question 3 of 3")).not.toBeInViewport();
 });
 
+test("runner: the previous question reopens at its top", async ({ app, page }) => {
+  await launchMiniTest(app);
+  await app.tapButton("Make the pad taller");
+  await app.getChoices().last().scrollIntoViewIfNeeded();
+  expect(await readScrollOffset(app, "Question")).toBeGreaterThan(0);
+  await app.tapButton("Next");
+  await expect(page.getByText("Question 3 of 3")).toBeAttached();
+  await app.tapButton("Previous question");
+
+  await expect(app.getHeading("Question 1 of 3")).toBeInViewport();
+});
+
 test("runner: the countdown between sections is in view on a phone in landscape", async ({ app, page }) => {
   await launchMiniTest(app);
   await page.setViewportSize({ width: 844, height: 390 });

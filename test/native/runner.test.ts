@@ -130,6 +130,21 @@ describe("adjacent questions", () => {
     ]);
   });
 
+  test("a press that arrives after Next does not mark the new question", async () => {
+    await startFullTest();
+    const previousChoice = screen.getByRole("radio", { name: /^B,/ });
+    await pressButton("Next");
+    fireEvent.press(previousChoice);
+    expect(screen.getByRole("radio", { name: /^B,/ })).not.toBeChecked();
+  });
+
+  test("only the current question's controls are focusable", async () => {
+    await startFullTest();
+    await pressButton("Next");
+    const flags = screen.getAllByLabelText("Flag", { includeHiddenElements: true });
+    expect(flags.map((flag) => flag.props.accessible)).toEqual([false, true, false]);
+  });
+
   test("a drill mounts only the question that was admitted", async () => {
     await launchAsNewStudent();
     await openBriefing("Fractions 1");

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useCatalog } from "@/hooks/services";
 import { space, usePalette } from "@/theme";
 import { AppText, Icon } from "../kit";
-import { Pager, usePageTabIndex } from "../Pager";
+import { Pager, usePageFocusProps } from "../Pager";
 import { PassageText } from "../rich-text/PassageText";
 import { useHighlights } from "./use-highlights";
 
@@ -17,7 +17,11 @@ const PassagePage = memo(function PassagePage({
   const passage = useCatalog().passage(passageId);
   const { highlightedIndexes, toggleHighlight } = useHighlights(attemptId, passageId);
   return (
-    <ScrollView tabIndex={usePageTabIndex()} persistentScrollbar contentContainerStyle={styles.text}>
+    <ScrollView
+      tabIndex={usePageFocusProps().tabIndex}
+      persistentScrollbar
+      contentContainerStyle={styles.text}
+    >
       {passage && (
         <PassageText {...passage} highlightedIndexes={highlightedIndexes} onPressSegment={toggleHighlight} />
       )}

@@ -1,14 +1,14 @@
 import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { space } from "@/theme";
-import { usePageTabIndex } from "../Pager";
+import { usePageFocusProps } from "../Pager";
 
 /** No taller than its content, so that a sibling after it sits directly below the question and stays in view. */
 export function QuestionScrollView({ ref, children }: { ref: Ref<ScrollView>; children: ReactNode }) {
   return (
     <ScrollView
       ref={ref}
-      tabIndex={usePageTabIndex()}
+      tabIndex={usePageFocusProps().tabIndex}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >

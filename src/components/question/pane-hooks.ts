@@ -10,7 +10,7 @@ export function useTwoColumnExplanation(passageId: string | null | undefined, re
 }
 
 /** A ref for a scroll view that goes back to its top whenever `resetKey` changes. */
-export function useScrollReset(resetKey: string) {
+export function useScrollReset(resetKey: string | boolean) {
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { Span } from "@/catalog/rich-text";
-import { usePageTabIndex } from "@/components/Pager";
+import { usePageFocusProps } from "@/components/Pager";
 import { corner, space, typeScale, usePalette } from "@/theme";
 import { SpanLine } from "./SpanLine";
 import { columnWidths, isTextColumn } from "./table-columns";
@@ -36,7 +36,7 @@ export function RichTable({ rows }: { rows: Span[][][] }) {
       <ScrollView
         horizontal
         bounces={false}
-        tabIndex={usePageTabIndex()}
+        tabIndex={usePageFocusProps().tabIndex}
         contentContainerStyle={[styles.scroller, { width: leastWidth }]}
       >
         <View role="table" style={styles.table}>

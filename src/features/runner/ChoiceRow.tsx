@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import type { Span } from "@/catalog/rich-text";
 import { spokenSpans } from "@/catalog/spoken";
 import { Icon } from "@/components/kit";
-import { usePageTabIndex } from "@/components/Pager";
+import { usePageFocusProps } from "@/components/Pager";
 import { ChoiceContent, getChoiceStyle } from "@/components/question/ChoiceContent";
 import { SpanLine } from "@/components/rich-text/SpanLine";
 import { playChoiceHaptic } from "@/device/haptics";
@@ -12,9 +12,11 @@ import { usePalette } from "@/theme";
 import { useMarks, useRunnerSession } from "./runner-session";
 
 const RuleOutToggle = memo(function RuleOutToggle({
+  position,
   index,
   isRuledOut,
 }: {
+  position: number;
   index: number;
   isRuledOut: boolean;
 }) {
@@ -22,10 +24,10 @@ const RuleOutToggle = memo(function RuleOutToggle({
   return (
     <Pressable
       role="checkbox"
-      tabIndex={usePageTabIndex()}
+      {...usePageFocusProps()}
       aria-label={`Rule out ${CHOICE_LETTERS[index]}`}
       aria-checked={isRuledOut}
-      onPress={() => session.markQuestion({ type: "toggleRuleOut", choice: index })}
+      onPress={() => session.markQuestion({ type: "toggleRuleOut", choice: index }, position)}
       style={({ pressed }) => [styles.ruleOut, pressed && styles.pressed]}
     >
       <Icon name={isRuledOut ? "arrow-undo" : "remove-circle-outline"} size={22} />
@@ -40,7 +42,7 @@ export function ChoiceRow({ position, index, spans }: { position: number; index:
   const isRuledOut = useMarks(position, (marks) => marks.eliminated.includes(index));
   const spokenText = useMemo(() => spokenSpans(spans), [spans]);
   function chooseAnswer() {
-    session.markQuestion({ type: "choose", choice: index });
+    session.markQuestion({ type: "choose", choice: index }, position);
     playChoiceHaptic();
   }
   return (
@@ -52,7 +54,7 @@ export function ChoiceRow({ position, index, spans }: { position: number; index:
     >
       <Pressable
         role="radio"
-        tabIndex={usePageTabIndex()}
+        {...usePageFocusProps()}
         aria-label={`${CHOICE_LETTERS[index]}, ${spokenText}${isRuledOut ? ", ruled out" : ""}`}
         aria-checked={isChosen}
         onPress={chooseAnswer}
@@ -62,7 +64,7 @@ export function ChoiceRow({ position, index, spans }: { position: number; index:
           <SpanLine spans={spans} struck={isRuledOut} color={isRuledOut ? palette.inkFaint : undefined} />
         </ChoiceContent>
       </Pressable>
-      <RuleOutToggle index={index} isRuledOut={isRuledOut} />
+      <RuleOutToggle position={position} index={index} isRuledOut={isRuledOut} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from "react-native";
 import { Tag } from "@/components/kit";
-import { usePageTabIndex } from "@/components/Pager";
+import { usePageFocusProps } from "@/components/Pager";
 import { TOUCH_TARGET } from "@/theme";
 import { playFlagHaptic } from "@/device/haptics";
 import { useMarks, useRunnerSession } from "./runner-session";
@@ -9,13 +9,13 @@ export function FlagToggle({ position }: { position: number }) {
   const session = useRunnerSession();
   const flagged = useMarks(position, (marks) => marks.flagged);
   function toggleFlag() {
-    session.markQuestion({ type: "toggleFlag" });
+    session.markQuestion({ type: "toggleFlag" }, position);
     playFlagHaptic();
   }
   return (
     <Pressable
       role="checkbox"
-      tabIndex={usePageTabIndex()}
+      {...usePageFocusProps()}
       aria-label="Flag"
       aria-checked={flagged}
       onPress={toggleFlag}

@@ -1,6 +1,7 @@
 import { memo, useMemo, useRef } from "react";
-import type { LayoutChangeEvent, ScrollView } from "react-native";
-import { useTwoColumnExplanation } from "@/components/question/pane-hooks";
+import type { LayoutChangeEvent } from "react-native";
+import { useIsActivePage } from "@/components/Pager";
+import { useScrollReset, useTwoColumnExplanation } from "@/components/question/pane-hooks";
 import { QuestionScrollView } from "@/components/question/QuestionScrollView";
 import { WorkedAnswer } from "@/components/question/WorkedAnswer";
 import { formatQuestionNumber } from "@/components/ResumeCard";
@@ -29,7 +30,7 @@ export const QuestionPage = memo(function QuestionPage({
   const { height, isTablet } = useBreakpoints();
   const { showHints } = useSettings();
   const hasTwoColumns = useTwoColumnExplanation(question.passageId);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useScrollReset(useIsActivePage());
   const hasScrolledRef = useRef(false);
 
   /** Scrolls once, leaving the graded choices visible above the explanation. */

@@ -49,11 +49,12 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
   }
 
   function getQuestionState(position: number) {
-    const nextQuestionId = questionIds[getAdjacentPosition(position, 1) ?? position] ?? "";
+    const nextPosition = getAdjacentPosition(position, 1);
+    const nextFacts = nextPosition === null ? null : study.catalog.facts(questionIds[nextPosition] ?? "");
     return {
       position,
       question: loadQuestion(position),
-      nextPassageId: study.catalog.facts(nextQuestionId)?.passageId ?? null,
+      nextPassageId: nextFacts?.passageId ?? null,
     };
   }
 
@@ -127,9 +128,10 @@ export function createRunnerSession({ study, saves }: Pick<Services, "study" | "
     attachPad(handle: ScratchPadHandle | null) {
       pad = handle;
     },
-    markQuestion(action: MarkAction) {
+    /** Does nothing unless `position` is current, so that a late press cannot mark the next question. */
+    markQuestion(action: MarkAction, position = getPosition()) {
       const now = study.clock.now();
-      if (isOpen(now))
+      if (isOpen(now) && position === getPosition())
         saveDrafts(takeTimedDrafts(now).map((draft) => ({ ...applyMark(draft, action), markedAt: now })));
     },
     setVisible(isVisible: boolean) {
